@@ -1,0 +1,31 @@
+import { hasLocationAccess, isAndroid, isOnline, subscribeToValue } from "./deviceState";
+
+function selectNetworkState(state) {
+  const isWifiEnabled = state.isWifiEnabled && !state.isAirplaneMode;
+  const isWifiConnected = isWifiEnabled && state.ssid !== null;
+  const canReadSsid = hasLocationAccess(state) && state.isLocationPrecise;
+  return {
+    isConnected: !state.isAirplaneMode,
+    isInternetReachable: isOnline(state),
+    isWifiConnected,
+    isWifiEnabled: isAndroid(state) ? isWifiEnabled : null,
+    ssid: isWifiConnected && canReadSsid ? state.ssid : null,
+  };
+}
+
+// A phone emits no network event when location access changes, although that hides the SSID.
+const selectRadioState = (state) => [
+  state.isAirplaneMode,
+  state.isWifiEnabled,
+  state.isInternetReachable,
+  state.ssid,
+];
+
+/** @returns {import("~/device/types").NetworkMonitor} */
+export function createNetworkMonitor(store) {
+  const readState = () => selectNetworkState(store.getState());
+  return {
+    getState: async () => readState(),
+    subscribe: (listener) => subscribeToValue(store, selectRadioState, () => listener(readState())),
+  };
+}
