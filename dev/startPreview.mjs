@@ -3,15 +3,18 @@ import { createRequire } from "node:module";
 import { createInterface } from "node:readline";
 import { styleText } from "node:util";
 
-const { DEV_HOST, DEV_PORT = "4000", DEV_PREVIEW_PORT = "8081" } = process.env;
+const lanHost = process.env.DEV_HOST;
+const serverPort = process.env.DEV_PORT ?? "4000";
+const previewPort = process.env.DEV_PREVIEW_PORT ?? "8081";
+
 const expoCliPath = createRequire(import.meta.url).resolve("expo/bin/cli");
-const previewUrl = `http://${DEV_HOST ?? "localhost"}:${DEV_PREVIEW_PORT}`;
-const hostFlag = DEV_HOST ? "--lan" : "--localhost";
+const previewUrl = `http://${lanHost ?? "localhost"}:${previewPort}`;
+const hostFlag = lanHost ? "--lan" : "--localhost";
 
 // With its output piped, Expo does not clear the terminal, so the test logins stay visible.
 const expoProcess = spawn(
   process.execPath,
-  [expoCliPath, "start", import.meta.dirname, hostFlag, "--port", DEV_PREVIEW_PORT],
+  [expoCliPath, "start", import.meta.dirname, hostFlag, "--port", previewPort],
   {
     stdio: ["ignore", "pipe", "inherit"],
     env: {
@@ -19,8 +22,8 @@ const expoProcess = spawn(
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_UNSTABLE_HEADLESS: "1",
-      EXPO_PUBLIC_DEV_SERVER_URL: `http://${DEV_HOST ?? "127.0.0.1"}:${DEV_PORT}`,
-      REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST,
+      EXPO_PUBLIC_DEV_SERVER_URL: `http://${lanHost ?? "127.0.0.1"}:${serverPort}`,
+      REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
     },
   },
 );

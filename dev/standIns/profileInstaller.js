@@ -1,6 +1,8 @@
 import { isAndroid } from "./deviceState";
 
 function addSuggestions(store, profile) {
+  if (!profile.password) return "failed";
+
   const { installOutcome } = store.getState();
   if (installOutcome === "approved" || installOutcome === "pending") {
     store.setState({ installedProfile: profile, approval: installOutcome });
@@ -12,7 +14,7 @@ function addSuggestions(store, profile) {
 }
 
 function handOffProfile(store, profile) {
-  if (store.getState().installOutcome === "failed") return "failed";
+  if (!profile.downloadUrl || store.getState().installOutcome === "failed") return "failed";
   store.setState({ installedProfile: profile });
   return "handed_off";
 }

@@ -68,6 +68,7 @@
 
 /**
  * On iOS the outcome is "handed_off" (the user must confirm the installation) or "failed".
+ * Android 10 and 11 do not report approval, so a successful installation is "pending" there.
  *
  * @typedef {"approved" | "pending" | "refused" | "blocked" | "failed" | "unsupported"
  *   | "handed_off"} InstallOutcome
@@ -80,9 +81,15 @@
  */
 
 /**
+ * The server's response plus the password that it verified, which the response does not repeat.
+ *
+ * @typedef {import("~/network/schema").components["schemas"]["WifiProfile"]
+ *   & { password: string }} InstallableProfile
+ */
+
+/**
  * @typedef {object} ProfileInstaller
- * @property {(profile: import("~/network/schema").components["schemas"]["WifiProfile"])
- *   => Promise<InstallOutcome>} install Never rejects.
+ * @property {(profile: InstallableProfile) => Promise<InstallOutcome>} install Never rejects.
  * @property {() => Promise<ProfileStatus>} getStatus Never rejects.
  * @property {() => Promise<void>} remove Removes the Android suggestions; does nothing on iOS.
  */
