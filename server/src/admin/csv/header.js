@@ -1,0 +1,76 @@
+import Papa from "papaparse";
+import { InvalidFileError } from "./validationErrors.js";
+
+// The forms with a space come first: papaparse recognises a quote only directly after a delimiter.
+const DELIMITERS = [", ", "; ", ",", ";", "\t"];
+const SAMPLE_ROW_COUNT = 50;
+
+/**
+ * @typedef {object} Header
+ * @property {string} delimiter
+ * @property {number} recordIndex Zero-based; earlier records are titles.
+ * @property {number} fieldCount
+ * @property {(import("./readCsv.js").Column & { fieldIndex: number })[]} columns Those present.
+ */
+
+const normalizeName = (name) => name.toLowerCase().replace(/[^\p{L}\p{N}]/gu, "");
+
+function matchColumns(fields, columns) {
+  return fields
+    .map(normalizeName)
+    .flatMap((fieldName, fieldIndex) =>
+      columns
+        .filter(({ name, aliases = [] }) =>
+          [name, ...aliases].map(normalizeName).includes(fieldName),
+        )
+        .map((column) => ({ ...column, fieldIndex })),
+    );
+}
+
+function listCandidates(sample, delimiter, columns) {
+  const records = Papa.parse(sample, { delimiter, newline: "\n", preview: SAMPLE_ROW_COUNT }).data;
+  return records.map((fields, recordIndex) => ({
+    delimiter,
+    recordIndex,
+    fieldCount: fields.length,
+    columns: matchColumns(fields, columns),
+    consistentRecordCount: records.filter((other) => other.length === fields.length).length,
+  }));
+}
+
+function describeHeaderError(foundNames, requiredNames) {
+  const missingNames = requiredNames.filter((name) => !foundNames.includes(name));
+  const repeatedName = foundNames.find((name, index) => foundNames.indexOf(name) !== index);
+  if (foundNames.length === 0) {
+    return (
+      `no header in the first ${SAMPLE_ROW_COUNT} rows; expected the columns ` +
+      `${requiredNames.join(", ")}, separated by commas, semicolons or tabs`
+    );
+  }
+  if (missingNames.length > 0) return `the header has no column ${missingNames.join(", ")}`;
+  if (repeatedName) return `the header has more than one column ${repeatedName}`;
+  return null;
+}
+
+/**
+ * Finds the row and delimiter that name the most columns. Counting fields alone, as papaparse's
+ * detection does, is misled by title rows and decimal commas.
+ * @param {string} sample The start of the file; not empty.
+ * @param {import("./readCsv.js").Column[]} columns
+ * @returns {Header}
+ */
+export function findHeader(sample, columns) {
+  const [header] = DELIMITERS.flatMap((delimiter) =>
+    listCandidates(sample, delimiter, columns),
+  ).sort(
+    (first, second) =>
+      second.columns.length - first.columns.length ||
+      second.consistentRecordCount - first.consistentRecordCount,
+  );
+  const cause = describeHeaderError(
+    header.columns.map(({ name }) => name),
+    columns.filter(({ isOptional }) => !isOptional).map(({ name }) => name),
+  );
+  if (cause) throw new InvalidFileError([{ line: header.recordIndex + 1, cause }]);
+  return header;
+}
