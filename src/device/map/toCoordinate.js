@@ -1,0 +1,1 @@
+export const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });

@@ -1,0 +1,23 @@
+// Characters that Unicode does not decompose, but that users type as plain ASCII.
+const ASCII_EQUIVALENTS = {
+  æ: "ae",
+  ð: "d",
+  đ: "d",
+  ı: "i",
+  ł: "l",
+  ø: "o",
+  œ: "oe",
+  ß: "ss",
+  "’": "'",
+};
+const REPLACEABLE_CHARACTERS = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).join("")}]`, "g");
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+
+/** Returns `text` in lower case and without accents. */
+export function normalizeSearchText(text) {
+  return text
+    .toLowerCase()
+    .normalize("NFD")
+    .replace(COMBINING_ACCENTS, "")
+    .replace(REPLACEABLE_CHARACTERS, (character) => ASCII_EQUIVALENTS[character]);
+}
