@@ -131,6 +131,18 @@ paths:
               schema: { $ref: "#/components/schemas/NetworkList" }
         default: { $ref: "#/components/responses/Problem" }
 
+  /ca-certificate:
+    get:
+      operationId: downloadCaCertificate
+      security: []
+      responses:
+        "200":
+          description: The network's CA certificates as PEM, for devices that are set up by hand.
+          content:
+            application/x-x509-ca-cert:
+              schema: { type: string, format: binary }
+        default: { $ref: "#/components/responses/Problem" }
+
   /account:
     get:
       operationId: getAccount
@@ -527,12 +539,13 @@ components:
 
     AccessPointPage:
       type: object
-      required: [items, deletedIds, cursor, hasMore, updatedAt, serviceRegion]
+      required: [items, deletedIds, cursor, hasMore, totalCount, updatedAt, serviceRegion]
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/AccessPoint" } }
         deletedIds: { type: array, items: { type: string } }
         cursor: { type: string }
         hasMore: { type: boolean }
+        totalCount: { type: integer, description: The size of the whole list. }
         updatedAt: { type: string, format: date-time, nullable: true }
         serviceRegion:
           type: object
@@ -655,6 +668,8 @@ components:
 
     RadiusInteger: { type: integer, nullable: true, minimum: 0, maximum: 4294967295 }
 
+    RadiusGigawords: { type: integer, nullable: true, minimum: 0, maximum: 65535 }
+
     AccountingRequest:
       type: object
       description: An absent attribute is an empty string or null.
@@ -675,6 +690,6 @@ components:
         delaySeconds: { $ref: "#/components/schemas/RadiusInteger" }
         sessionSeconds: { $ref: "#/components/schemas/RadiusInteger" }
         inputOctets: { $ref: "#/components/schemas/RadiusInteger" }
-        inputGigawords: { $ref: "#/components/schemas/RadiusInteger" }
+        inputGigawords: { $ref: "#/components/schemas/RadiusGigawords" }
         outputOctets: { $ref: "#/components/schemas/RadiusInteger" }
-        outputGigawords: { $ref: "#/components/schemas/RadiusInteger" }
+        outputGigawords: { $ref: "#/components/schemas/RadiusGigawords" }

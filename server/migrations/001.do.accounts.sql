@@ -4,7 +4,7 @@ CREATE TABLE customers (
   id INTEGER PRIMARY KEY,
   customer_ref TEXT NOT NULL, -- the operator's customer ID, as imported
   customer_ref_key TEXT NOT NULL UNIQUE, -- normalizeCustomerRef(customer_ref)
-  national_id_key TEXT, -- normalizeCustomerRef(national ID); one person may hold several contracts
+  national_id_key TEXT, -- normalizeCustomerRef(national ID)
   email TEXT NOT NULL,
   name TEXT,
   msisdn TEXT, -- digits only, with the country code

@@ -13,7 +13,7 @@ CREATE TABLE network_sessions (
 ) STRICT;
 
 CREATE INDEX network_sessions_by_account ON network_sessions (account_id, last_event_at);
-CREATE INDEX network_sessions_by_age ON network_sessions (started_at);
+CREATE INDEX network_sessions_by_age ON network_sessions (last_event_at);
 
 CREATE TABLE daily_usage (
   account_id INTEGER NOT NULL REFERENCES accounts (id),
@@ -37,7 +37,7 @@ CREATE TABLE devices (
   PRIMARY KEY (account_id, mac_address)
 ) STRICT, WITHOUT ROWID;
 
-CREATE INDEX devices_by_age ON devices (first_seen_at);
+CREATE INDEX devices_by_age ON devices (last_seen_at);
 
 CREATE TABLE mobile_usage (
   msisdn TEXT NOT NULL,

@@ -2,13 +2,9 @@ import { cleanEnv, host, str } from "envalid";
 
 import * as validators from "./configValidators.js";
 
-const STORAGE_VARIABLES = {
-  DATABASE_PATH: validators.nonEmptyString(),
-  WALK_GRAPH_PATH: validators.nonEmptyString(),
-};
-
-const SERVER_VARIABLES = {
-  ...STORAGE_VARIABLES,
+const VARIABLES = {
+  DATABASE_PATH: str(),
+  WALK_GRAPH_PATH: str(),
   PUBLIC_URL: validators.publicUrl(),
   JWT_SECRET: validators.secret(),
   RADIUS_API_SECRET: validators.secret(),
@@ -31,20 +27,15 @@ const SERVER_VARIABLES = {
   PROFILE_SIGNING_KEY_PATH: validators.privateKeyFile({ default: undefined }),
 };
 
-/** Reads the two variables that admin commands need. */
-export function loadStorageConfig(environment) {
-  const variables = readVariables(environment, STORAGE_VARIABLES);
-  return { databasePath: variables.DATABASE_PATH, walkGraphPath: variables.WALK_GRAPH_PATH };
-}
-
 /**
  * Reads the server's configuration. Throws an error that names each missing or invalid variable.
  * @param {Record<string, string | undefined>} environment
  */
 export function loadConfig(environment) {
-  const variables = readVariables(environment, SERVER_VARIABLES);
+  const variables = readVariables(environment);
   return {
-    ...loadStorageConfig(environment),
+    databasePath: variables.DATABASE_PATH,
+    walkGraphPath: variables.WALK_GRAPH_PATH,
     publicUrl: variables.PUBLIC_URL,
     jwtSecret: variables.JWT_SECRET,
     radiusApiSecret: variables.RADIUS_API_SECRET,
@@ -79,10 +70,10 @@ function getProfileSigning(variables) {
   return { certificates, privateKey };
 }
 
-function readVariables(environment, specifications) {
+function readVariables(environment) {
   // "NAME=" in an .env file means unset.
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== "");
-  return cleanEnv(Object.fromEntries(nonEmptyEntries), specifications, { reporter: throwErrors });
+  return cleanEnv(Object.fromEntries(nonEmptyEntries), VARIABLES, { reporter: throwErrors });
 }
 
 function throwErrors({ errors }) {

@@ -23,11 +23,6 @@ function readCertificates(filePath) {
   return blocks.map((block) => new X509Certificate(block));
 }
 
-export const nonEmptyString = makeValidator((value) => {
-  assertValid(value.trim() !== "", "must not be empty");
-  return value;
-});
-
 export const secret = makeValidator((value) => {
   assertValid(
     value.length >= MIN_SECRET_LENGTH,

@@ -1,0 +1,29 @@
+import { Router } from "express";
+
+import { HttpError } from "../http/HttpError.js";
+import { getClientAddress } from "../http/rateLimit.js";
+
+export function createAuthRouter({ passwordService, sessionService }) {
+  const router = Router();
+
+  router.post("/login", async (request, response) => {
+    const { username, password } = request.body;
+    const source = `address:${getClientAddress(request)}`;
+    const account = await passwordService.checkCredentials({ username, password, source });
+    if (!account) {
+      throw new HttpError(401, "invalid_credentials", "username or password is incorrect.");
+    }
+    response.json(sessionService.startSession(account.id));
+  });
+
+  router.post("/refresh", async (request, response) => {
+    response.json(await sessionService.refreshSession(request.body.refreshToken));
+  });
+
+  router.post("/logout", async (request, response) => {
+    await sessionService.endSession(request.body.refreshToken);
+    response.status(204).end();
+  });
+
+  return router;
+}

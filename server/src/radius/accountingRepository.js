@@ -1,0 +1,41 @@
+const SELECT_SESSION = `
+  SELECT id, bytes_down AS bytesDown, bytes_up AS bytesUp FROM network_sessions
+  WHERE account_id = :accountId AND session_key = :sessionKey`;
+
+export function createAccountingRepository(database) {
+  const selectIdByClass = database
+    .prepare("SELECT id FROM accounts WHERE radius_class = ?")
+    .pluck();
+  const selectIdByUsername = database.prepare("SELECT id FROM accounts WHERE username = ?").pluck();
+  // The condition on last_event_at only narrows the index range.
+  const selectSessionByStart = database.prepare(`${SELECT_SESSION}
+    AND last_event_at >= :startedAt - :toleranceMs AND abs(started_at - :startedAt) <= :toleranceMs
+    ORDER BY abs(started_at - :startedAt) LIMIT 1`);
+  const selectSessionByEvent = database.prepare(`${SELECT_SESSION}
+    ORDER BY :eventAt BETWEEN started_at AND last_event_at DESC, started_at DESC LIMIT 1`);
+  const insertSession = database.prepare(`
+    INSERT INTO network_sessions (account_id, session_key, mac_address, started_at, last_event_at,
+      bytes_down, bytes_up, is_stopped)
+    VALUES (:accountId, :sessionKey, :macAddress, :startedAt, :eventAt,
+      :bytesDown, :bytesUp, :isStopped)`);
+  const updateSession = database.prepare(`
+    UPDATE network_sessions SET last_event_at = max(last_event_at, :eventAt),
+      bytes_down = max(bytes_down, :bytesDown), bytes_up = max(bytes_up, :bytesUp),
+      is_stopped = max(is_stopped, :isStopped)
+    WHERE id = ?`);
+  const upsertDailyUsage = database.prepare(`
+    INSERT INTO daily_usage (account_id, date, mac_address, bytes_down, bytes_up)
+    VALUES (:accountId, :date, :macAddress, :bytesDown, :bytesUp)
+    ON CONFLICT DO UPDATE SET bytes_down = bytes_down + :bytesDown, bytes_up = bytes_up + :bytesUp`);
+
+  return {
+    findAccountIdByClass: (radiusClass) => selectIdByClass.get(radiusClass),
+    findAccountIdByUsername: (username) => selectIdByUsername.get(username),
+    findSessionByStartTime: (criteria) => selectSessionByStart.get(criteria),
+    /** Returns the session that was running at `eventAt`, otherwise the newest. */
+    findSessionByEventTime: (criteria) => selectSessionByEvent.get(criteria),
+    insertSession: (values) => insertSession.run(values),
+    updateSession: (sessionId, values) => updateSession.run(sessionId, values),
+    addDailyUsage: (usage) => upsertDailyUsage.run(usage),
+  };
+}
