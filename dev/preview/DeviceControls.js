@@ -58,6 +58,7 @@ export function DeviceControls({ store, onRelaunch }) {
         <Select label="Network" options={NETWORKS} {...bindField("ssid")} />
         <Checkbox label="Wi-Fi on" {...bindField("isWifiEnabled")} />
         <Checkbox label="Internet reachable" {...bindField("isInternetReachable")} />
+        <Checkbox label="Mobile data fallback" {...bindField("isUsingCellularFallback")} />
         <Checkbox label="Airplane mode" {...bindField("isAirplaneMode")} />
       </Section>
       <Section title="Wi-Fi profile">

@@ -10,6 +10,8 @@ export const DEFAULT_DEVICE_STATE = {
   /** Null while the device is on cellular data. */
   ssid: null,
   isInternetReachable: true,
+  /** The Wi-Fi network has no internet access, but cellular data has. */
+  isUsingCellularFallback: false,
 
   locationPermission: "requestable",
   backgroundLocationPermission: "requestable",
@@ -19,7 +21,7 @@ export const DEFAULT_DEVICE_STATE = {
   isLocationPrecise: true,
   areLocationServicesEnabled: true,
   /** Null while the device has no fix. */
-  position: { lat: 57.7046, lng: 11.969 },
+  position: { lat: 57.7041, lng: 11.9695 },
 
   installOutcome: "approved",
   installedProfile: null,

@@ -4,12 +4,14 @@ function selectNetworkState(state) {
   const isWifiEnabled = state.isWifiEnabled && !state.isAirplaneMode;
   const isWifiConnected = isWifiEnabled && state.ssid !== null;
   const canReadSsid = hasLocationAccess(state) && state.isLocationPrecise;
+  const ssid = isWifiConnected && canReadSsid ? state.ssid : null;
   return {
     isConnected: !state.isAirplaneMode,
     isInternetReachable: isOnline(state),
     isWifiConnected,
     isWifiEnabled: isAndroid(state) ? isWifiEnabled : null,
-    ssid: isWifiConnected && canReadSsid ? state.ssid : null,
+    isUsingCellularFallback: isAndroid(state) && ssid !== null && state.isUsingCellularFallback,
+    ssid,
   };
 }
 
@@ -18,6 +20,7 @@ const selectRadioState = (state) => [
   state.isAirplaneMode,
   state.isWifiEnabled,
   state.isInternetReachable,
+  state.isUsingCellularFallback,
   state.ssid,
 ];
 

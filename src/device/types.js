@@ -21,9 +21,12 @@
 /**
  * @typedef {object} NetworkState
  * @property {boolean} isConnected True while any link (Wi-Fi, cellular, ...) is up.
- * @property {boolean | null} isInternetReachable Result of probing our server; null until known.
+ * @property {boolean | null} isInternetReachable Android's own validation or, on iOS, a probe of
+ *   our server; null until known.
  * @property {boolean} isWifiConnected
  * @property {boolean | null} isWifiEnabled Null where the platform does not report it (iOS).
+ * @property {boolean} isUsingCellularFallback Android only: the device has joined `ssid` but sends
+ *   its traffic over cellular, because that Wi-Fi network has no internet access.
  * @property {string | null} ssid Null without Wi-Fi, precise location or location services.
  */
 
@@ -55,7 +58,8 @@
  * @property {() => Promise<void>} requestBackgroundPermission
  * @property {() => Promise<Position | null>} getLastKnownPosition Null without access or a fix.
  * @property {() => Promise<Position | null>} getCurrentPosition Null without access or a fix.
- * @property {(listener: (position: Position) => void) => Unsubscribe} watchPosition
+ * @property {(listener: (position: Position) => void) => Unsubscribe} watchPosition Reports nothing
+ *   if it starts without the permission.
  */
 
 /**
@@ -98,7 +102,8 @@
  * @typedef {object} LinkOpener
  * @property {(page: "app" | "location" | "wifi" | "wifiControl") => Promise<void>} openSettings
  *   Opens the closest page that the platform exposes.
- * @property {(destination: Position & { name: string }) => Promise<void>} openMapsApp
+ * @property {(destination: Position & { name: string }) => Promise<void>} openMapsApp Rejects if
+ *   no installed app handles the link.
  * @property {(url: string) => Promise<void>} shareUrl Opens the system share sheet.
  * @property {(url: string) => Promise<void>} openUrl Opens the default browser.
  */
