@@ -1,5 +1,5 @@
-// Characters that Unicode does not decompose, but that users type as plain ASCII.
-const ASCII_EQUIVALENTS = {
+// Characters that Unicode does not decompose, and what users type in their stead.
+const EQUIVALENTS = {
   æ: "ae",
   ð: "d",
   đ: "d",
@@ -8,9 +8,10 @@ const ASCII_EQUIVALENTS = {
   ø: "o",
   œ: "oe",
   ß: "ss",
+  ς: "σ",
   "’": "'",
 };
-const REPLACEABLE_CHARACTERS = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).join("")}]`, "g");
+const REPLACEABLE_CHARACTERS = new RegExp(`[${Object.keys(EQUIVALENTS).join("")}]`, "g");
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 /** Returns `text` in lower case and without accents. */
@@ -19,5 +20,5 @@ export function normalizeSearchText(text) {
     .toLowerCase()
     .normalize("NFD")
     .replace(COMBINING_ACCENTS, "")
-    .replace(REPLACEABLE_CHARACTERS, (character) => ASCII_EQUIVALENTS[character]);
+    .replace(REPLACEABLE_CHARACTERS, (character) => EQUIVALENTS[character]);
 }

@@ -42,6 +42,9 @@ export function createPositionStore({ location, keyValueStorage }) {
       return currentPosition;
     },
 
+    /** Like `refreshPosition`, but immediate during a watch. */
+    getCurrentPosition: async () => (get().isTracking ? get().position : get().refreshPosition()),
+
     /** @returns {import("~/device/types").Unsubscribe} */
     watchPosition() {
       const unsubscribe = location.watchPosition((position) => set({ position, isTracking: true }));

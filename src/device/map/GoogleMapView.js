@@ -15,6 +15,16 @@ function ClusterLeaf({ point, renderMarker }) {
   return renderMarker([point], point);
 }
 
+// If the camera stops while the library replaces its index, it renders clusters of the old index
+// once more, and the new index throws for their ids. The region change then rebuilds them.
+function getClusterPoints(clusterIndex, clusterId) {
+  try {
+    return clusterIndex.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.point);
+  } catch {
+    return null;
+  }
+}
+
 function useOrderedPoints(points) {
   const [state, setState] = useState({ points, orderedPoints: points });
   if (state.points !== points) {
@@ -69,11 +79,8 @@ export function GoogleMapView({
   // A cluster's own point_count ignores aggregation, so its marker is rendered from its leaves.
   function renderCluster({ id, geometry }) {
     const [lng, lat] = geometry.coordinates;
-    const leaves = superClusterRef.current.getLeaves(id, Infinity);
-    return renderMarker(
-      leaves.map((leaf) => leaf.properties.point),
-      { lat, lng },
-    );
+    const clusterPoints = getClusterPoints(superClusterRef.current, id);
+    return clusterPoints && renderMarker(clusterPoints, { lat, lng });
   }
 
   return (

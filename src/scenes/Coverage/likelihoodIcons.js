@@ -1,0 +1,1 @@
+export const LIKELIHOOD_ICONS = { high: "wifi", medium: "wifi-strength-2" };

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { Notice } from "~/components/Notice";
+import { CacheBadge } from "~/containers/CacheBadge";
+import { useStores } from "~/hooks/runtime";
+import { defineStyles, SHADOWS } from "~/theme";
+
+import { LocationNotice } from "../LocationNotice";
+import { describeNoResults } from "./describeNoResults";
+
+export function SearchNotices({ search, mapStatus, hasPosition, isListMode, hasList }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { index, error, syncedAt } = useStore(useStores().accessPoints);
+  const retryAction = { label: t("common.retry"), onPress: mapStatus.retryLoading };
+
+  return (
+    <>
+      {!mapStatus.isAvailable && search.query === "" && (
+        <Notice
+          tone="warning"
+          icon="map-marker-off-outline"
+          message={t(hasPosition ? "coverage.map.failed" : "coverage.map.failedWithoutPosition")}
+          action={mapStatus.status === "failed" ? retryAction : undefined}
+          isAnnounced
+        />
+      )}
+      {isListMode && search.query === "" && <LocationNotice />}
+      {!hasList && search.filteredQuadtree.accessPoints.length === 0 && (
+        <Notice {...describeNoResults(search)} isAnnounced style={styles.floatingNotice} />
+      )}
+      <CacheBadge query={{ data: index, isError: error !== null, dataUpdatedAt: syncedAt }} />
+    </>
+  );
+}
+
+const useStyles = defineStyles(() => ({
+  floatingNotice: { boxShadow: SHADOWS.floating },
+}));
