@@ -1,0 +1,90 @@
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { defineStyles } from "~/theme";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { useIsNarrowLayout } from "./useIsNarrowLayout";
+
+/**
+ * With `onPress` the whole row is a button, and shows a chevron unless it has `trailing`.
+ * In a narrow layout `trailing` moves below the text.
+ *
+ * @param {{
+ *   title: string,
+ *   subtitle?: string,
+ *   titleColor?: import("~/theme/colors").ColorName,
+ *   subtitleColor?: import("~/theme/colors").ColorName,
+ *   leading?: import("react").ReactNode,
+ *   trailing?: import("react").ReactNode,
+ *   children?: import("react").ReactNode,
+ *   onPress?: () => void,
+ *   hasChevron?: boolean,
+ *   accessibilityLabel?: string,
+ *   style?: import("react-native").ViewStyle,
+ * }} props `children` are rendered below the subtitle.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  subtitleColor = "onSurfaceVariant",
+  leading,
+  trailing,
+  children,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing,
+  accessibilityLabel = [title, subtitle].filter(Boolean).join(", "),
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+
+  const content = (
+    <View style={[styles.row, style]}>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="title" color={titleColor}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+        {isNarrow && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
+      </View>
+      {!isNarrow && trailing}
+      {hasChevron && <Icon name="chevron-right" size={22} color="onSurfaceVariant" />}
+    </View>
+  );
+
+  if (!onPress) return <View {...props}>{content}</View>;
+
+  return (
+    <TouchableRipple
+      accessibilityRole="button"
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      {...props}
+    >
+      {content}
+    </TouchableRipple>
+  );
+}
+
+const useStyles = defineStyles(() => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
+  },
+  text: { flex: 1 },
+  stackedTrailing: { alignItems: "flex-start", marginTop: 6 },
+}));

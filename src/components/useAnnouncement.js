@@ -1,0 +1,13 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/**
+ * Makes screen readers speak `message` when it appears or changes.
+ *
+ * @param {string | null | undefined | false} message
+ */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}

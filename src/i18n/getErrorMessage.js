@@ -1,0 +1,15 @@
+import { i18n } from "./index";
+
+/**
+ * Words a failed request for the user.
+ *
+ * @param {import("~/network/ApiError").ApiError} error
+ */
+export function getErrorMessage({ code, status, retryAfterSeconds }) {
+  if (code === "no_response") return i18n.t("common.errors.offline");
+  if (status === 429) {
+    const minutes = Math.ceil((retryAfterSeconds ?? 60) / 60);
+    return i18n.t("common.errors.throttled", { minutes });
+  }
+  return i18n.t("common.errors.server");
+}
