@@ -1,0 +1,101 @@
+import { findLocationProblem, isWifiWithoutInternet } from "~/lib/connectionStatus";
+import { DAY_MS } from "~/lib/durations";
+
+/** About the outdoor range of an access point. */
+const HOTSPOT_RANGE_METERS = 100;
+const RECENT_REJECTION_MS = 2 * DAY_MS;
+
+/**
+ * @typedef {object} CheckResult `finding` and `remedy` are keys in i18n/en/connectionCheck.json.
+ * @property {string} name
+ * @property {"passed" | "failed" | "unknown" | "checking"} status
+ * @property {string} finding
+ * @property {string} [remedy] Present when `status` is "failed".
+ */
+
+const CHECKING = { status: "checking", finding: "checking" };
+const createPass = (finding) => ({ status: "passed", finding });
+const createUnknown = (finding) => ({ status: "unknown", finding });
+const createFailure = (finding, remedy) => ({ status: "failed", finding, remedy });
+
+function checkWifi({ network }) {
+  if (network.isWifiConnected || network.isWifiEnabled) return createPass("wifiOn");
+  // iOS does not report whether Wi-Fi is on, only whether it is connected.
+  if (network.isWifiEnabled === null) return createUnknown("wifiUnknown");
+  return createFailure("wifiOff", "turnOnWifi");
+}
+
+function checkProfile({ setupState, updateReason }) {
+  if (setupState === "configured") return createPass("profileCurrent");
+  if (setupState === "needs_update") return createFailure(updateReason, "reinstall");
+  return createFailure("profileNotInstalled", "setUp");
+}
+
+function checkApproval({ approval, isOnHotspot }) {
+  if (approval === undefined) return CHECKING;
+  if (approval === "refused") return createFailure("approvalRefused", "openWifiControl");
+  if (approval === "pending") return createFailure("approvalPending", "requestApproval");
+  if (approval === "approved" || isOnHotspot) return createPass("allowed");
+  return createUnknown("approvalUnknown");
+}
+
+function checkLocation({ locationAccess }) {
+  const problem = findLocationProblem(locationAccess);
+  return problem ? createFailure(problem, problem) : createPass("allowed");
+}
+
+function checkNotifications({ notificationPermission }) {
+  if (notificationPermission === "granted") return createPass("allowed");
+  return createFailure("notificationsOff", "allowNotifications");
+}
+
+function checkInternet({ network }) {
+  if (!network.isConnected) return createFailure("noNetwork", "openWifiSettings");
+  if (isWifiWithoutInternet(network)) {
+    return createFailure("wifiWithoutInternet", "openWifiSettings");
+  }
+  if (network.isInternetReachable === null) return CHECKING;
+  if (network.isInternetReachable) return createPass("internetReachable");
+  return createFailure("mobileDataWithoutInternet", "openWifiSettings");
+}
+
+function checkDistance({ nearestHotspot, isOnHotspot }) {
+  if (isOnHotspot) return createPass("onHotspot");
+  if (nearestHotspot === undefined) return CHECKING;
+  if (nearestHotspot === null) return createUnknown("distanceUnknown");
+  if (nearestHotspot.distanceMeters <= HOTSPOT_RANGE_METERS) return createPass("hotspotInRange");
+  return createFailure("hotspotOutOfRange", "showHotspot");
+}
+
+function checkPassword({ devices, now }) {
+  if (devices === undefined) return CHECKING;
+  if (devices === null) return createUnknown("passwordUnknown");
+
+  const wasRecentlyRejected = ({ lastAuthResult, lastAuthAt }) =>
+    lastAuthResult === "rejected" && now - Date.parse(lastAuthAt) < RECENT_REJECTION_MS;
+  if (devices.some(wasRecentlyRejected)) return createFailure("passwordRejected", "showDevices");
+  return createPass("passwordAccepted");
+}
+
+const CHECKS = {
+  wifi: checkWifi,
+  profile: checkProfile,
+  approval: checkApproval,
+  location: checkLocation,
+  notifications: checkNotifications,
+  internet: checkInternet,
+  distance: checkDistance,
+  password: checkPassword,
+};
+
+/**
+ * The inputs `approval`, `nearestHotspot` and `devices` are undefined while they load, and null
+ * if they are unavailable.
+ *
+ * @returns {CheckResult[]}
+ */
+export function evaluateChecks(inputs) {
+  return Object.entries(CHECKS)
+    .filter(([name]) => name !== "approval" || inputs.platform === "android")
+    .map(([name, runCheck]) => ({ name, ...runCheck(inputs) }));
+}
