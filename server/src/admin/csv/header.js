@@ -1,15 +1,16 @@
 import Papa from "papaparse";
+import { hasSpaceBeforeQuote } from "./parseRow.js";
 import { InvalidFileError } from "./validationErrors.js";
 
-// The forms with a space come first: papaparse recognises a quote only directly after a delimiter.
-const DELIMITERS = [", ", "; ", ",", ";", "\t"];
+// papaparse recognises a quote only directly after a delimiter, hence the forms with a space.
+const DELIMITERS = [",", ";", "\t", ", ", "; "];
 const SAMPLE_ROW_COUNT = 50;
 
 /**
  * @typedef {object} Header
  * @property {string} delimiter
  * @property {number} recordIndex Zero-based; earlier records are titles.
- * @property {number} fieldCount
+ * @property {string[]} fields
  * @property {(import("./readCsv.js").Column & { fieldIndex: number })[]} columns Those present.
  */
 
@@ -29,12 +30,14 @@ function matchColumns(fields, columns) {
 
 function listCandidates(sample, delimiter, columns) {
   const records = Papa.parse(sample, { delimiter, newline: "\n", preview: SAMPLE_ROW_COUNT }).data;
+  const wellFormedRecords = records.filter((fields) => !fields.some(hasSpaceBeforeQuote));
   return records.map((fields, recordIndex) => ({
     delimiter,
     recordIndex,
-    fieldCount: fields.length,
+    fields,
     columns: matchColumns(fields, columns),
-    consistentRecordCount: records.filter((other) => other.length === fields.length).length,
+    consistentRecordCount: wellFormedRecords.filter((other) => other.length === fields.length)
+      .length,
   }));
 }
 
@@ -73,4 +76,17 @@ export function findHeader(sample, columns) {
   );
   if (cause) throw new InvalidFileError([{ line: header.recordIndex + 1, cause }]);
   return header;
+}
+
+/** An unknown column beside an absent optional one may be its misspelling. */
+export function listHeaderWarnings(header, columns) {
+  const foundNames = header.columns.map(({ name }) => name);
+  const absentNames = columns.map(({ name }) => name).filter((name) => !foundNames.includes(name));
+  const unknownNames = header.fields
+    .filter((field) => field.trim() !== "" && matchColumns([field], columns).length === 0)
+    .map((field) => JSON.stringify(field.trim()));
+  if (absentNames.length === 0 || unknownNames.length === 0) return [];
+  return [
+    `Columns ignored: ${unknownNames.join(", ")}. Columns not found: ${absentNames.join(", ")}.`,
+  ];
 }

@@ -30,6 +30,7 @@ describe("readCsv", () => {
     ["semicolons and decimal commas", "item_id;name;lat\n007;Café, north;57,5\n"],
     ["tabs", "item_id\tname\tlat\n007\tCafé, north\t57.5"],
     ["a space after each separator", 'item_id, name, lat\n007, "Café, north", 57.5\n'],
+    ["spaces before unquoted fields only", 'item_id, name, lat\n007,"Café, north", 57.5\n'],
     ["spaces in the header only", 'item_id, name, lat\n007,"Café, north",57.5\n'],
     [
       "a BOM, CRLF and quoted fields",

@@ -12,19 +12,27 @@ const QUOTE_ERROR_CAUSES = {
 };
 
 /**
- * Streams the records of a CSV file, each with the number of the line on which it starts.
+ * @typedef {object} CsvRecord
+ * @property {string[]} fields
+ * @property {number} line Where the record starts.
+ * @property {string} sourceText The unparsed chunk that contains the record.
+ */
+
+/**
+ * Streams the records of a CSV file.
  * @param {string} filePath
  * @param {object} options
  * @param {string} options.delimiter
- * @param {(fields: string[], line: number) => void} options.onRecord
+ * @param {(record: CsvRecord) => void} options.onRecord
  * @param {(fraction: number) => void} [options.onProgress]
  */
 export async function readRecords(filePath, { delimiter, onRecord, onProgress }) {
   const input = Readable.from(readTextChunks(filePath, onProgress));
   let line = 1;
-  let receivedLength = 0;
+  let sourceText = "";
+  let parsedLength = 0;
   input.on("data", (text) => {
-    receivedLength += text.length;
+    sourceText += text;
   });
 
   function handleChunk({ data: records, errors: [quoteError], meta }) {
@@ -32,10 +40,12 @@ export async function readRecords(filePath, { delimiter, onRecord, onProgress })
       if (index === quoteError?.row) {
         throw new InvalidFileError([{ line, cause: QUOTE_ERROR_CAUSES[quoteError.code] }]);
       }
-      onRecord(fields, line);
+      onRecord({ fields, line, sourceText });
       line += fields.reduce((count, field) => count + countLineBreaks(field), 1);
     });
-    if (receivedLength - meta.cursor > MAX_RECORD_LENGTH) {
+    sourceText = sourceText.slice(meta.cursor - parsedLength);
+    parsedLength = meta.cursor;
+    if (sourceText.length > MAX_RECORD_LENGTH) {
       const cause = `the row exceeds ${MAX_RECORD_LENGTH} characters; check for an unclosed quote`;
       throw new InvalidFileError([{ line, cause }]);
     }

@@ -25,7 +25,7 @@ describe("importAccounts", () => {
     expect(selectAccounts("username, customer_id")).toEqual([["second.user", 2]]);
   });
 
-  it("hashes the password exactly as written, spaces included", async () => {
+  it("hashes a quoted password exactly as written, spaces included", async () => {
     await runImport(['user,C-1," sé""cret, 1 "']);
 
     const [[passwordHash]] = selectAccounts("password_hash");
@@ -43,6 +43,16 @@ describe("importAccounts", () => {
       expect(selectAccounts("*")).toEqual(originalAccounts);
     },
   );
+
+  it("does not take the space after each separator as part of the password", async () => {
+    await importAccounts(
+      database,
+      writeInputFile(["username, customer_id, password", "user, C-1, secret12"]),
+    );
+
+    const [[passwordHash]] = selectAccounts("password_hash");
+    expect(await verifyPassword(passwordHash, "secret12")).toBe(true);
+  });
 
   it("reports a customer who already has another username", async () => {
     await runImport(["user,C-1,secret12"]);
@@ -67,6 +77,7 @@ describe("importAccounts", () => {
   it.each([
     ["other,C-9,secret12", 'line 3, column customer_id: no customer has the ID "C-9"'],
     ["other,C2,secret12", 'no customer has the ID "C2"; the closest is "C-2"'],
+    ["other,C-2,secret12  ", "line 3, column password: the value begins or ends with a space"],
     ["User,C-2,secret12", "line 3, column username: duplicate of line 2"],
     ["other,C-1,secret12", "line 3, column customer_id: duplicate of line 2"],
   ])("creates no account when a later row is %s", async (row, expectedMessage) => {

@@ -49,6 +49,12 @@ describe("importCustomers", () => {
     ]);
   });
 
+  it("reports an unknown column that may be a misspelled optional one", async () => {
+    const { warnings } = await runImport([HEADER.replace("status", "state"), FULL_ROW]);
+
+    expect(warnings).toEqual(['Columns ignored: "state". Columns not found: status.']);
+  });
+
   it("clears the values of empty fields", async () => {
     await runImport([HEADER, "00-1,first@example.com,,,,active"]);
 

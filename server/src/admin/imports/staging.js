@@ -87,7 +87,8 @@ export async function withStagedFile(database, source, callback) {
     const keys = uniqueKeys.map((names) => columns.filter(({ name }) => names.includes(name)));
     const duplicateQueries = keys.map((keyColumns) => indexUniqueKey(database, keyColumns));
     assertNoErrors(database, duplicateQueries);
-    return await callback(file);
+    const summary = await callback(file);
+    return { ...summary, warnings: [...file.warnings, ...summary.warnings] };
   } finally {
     database.exec("DROP TABLE IF EXISTS temp.staged");
   }
