@@ -1,5 +1,4 @@
 import FlatQueue from "flatqueue";
-import { toCartesian } from "./geometry.js";
 import {
   countVertices,
   getArcEdge,
@@ -9,6 +8,7 @@ import {
   getForwardArc,
   getOppositeArc,
 } from "./graph/walkGraph.js";
+import { createGoal, estimateRemainingDistance } from "./heuristic.js";
 
 /**
  * @typedef {object} Path
@@ -31,7 +31,7 @@ export function createSearchState(graph) {
     settledIds: new Uint32Array(vertexCount),
     distances: new Float64Array(vertexCount),
     parentArcs: new Uint32Array(vertexCount),
-    goal: new Float64Array(3),
+    goal: null,
     queue: new FlatQueue(graph.adjacentArcs.length + 2),
   };
 }
@@ -45,16 +45,12 @@ function listEdgeEnds(graph, { edge, offsetMeters }) {
   ];
 }
 
-function relaxVertex({ vertexCoordinates }, state, vertex, distance, parentArc) {
+function relaxVertex(graph, state, vertex, distance, parentArc) {
   if (state.reachedIds[vertex] === state.searchId && state.distances[vertex] <= distance) return;
   state.reachedIds[vertex] = state.searchId;
   state.distances[vertex] = distance;
   state.parentArcs[vertex] = parentArc;
-
-  const x = vertexCoordinates[3 * vertex] - state.goal[0];
-  const y = vertexCoordinates[3 * vertex + 1] - state.goal[1];
-  const z = vertexCoordinates[3 * vertex + 2] - state.goal[2];
-  state.queue.push(vertex, distance + Math.sqrt(x * x + y * y + z * z));
+  state.queue.push(vertex, distance + estimateRemainingDistance(graph, vertex, state.goal));
 }
 
 function settleVertex(graph, state, vertex) {
@@ -84,9 +80,9 @@ function findPathWithinEdge(origin, destination) {
 }
 
 /**
- * A* search: settles vertices in order of their distance from the origin plus the straight line to
- * the destination. That sum never exceeds the length of a path through the vertex, so the search
- * can stop once it reaches the length of the best path found.
+ * A* search: settles vertices in order of their distance from the origin plus the estimated
+ * remainder. That sum never exceeds the length of a path through the vertex, so the search can
+ * stop once it reaches the length of the best path found.
  *
  * @param {import("./graph/walkGraph.js").WalkGraph} graph
  * @param {ReturnType<typeof createSearchState>} state
@@ -98,14 +94,14 @@ export function findShortestPath(graph, state, origin, destination) {
   if (graph.edgeComponents[origin.edge] !== graph.edgeComponents[destination.edge]) return null;
 
   const { queue, distances, settledIds } = state;
+  const destinationEnds = listEdgeEnds(graph, destination);
   state.searchId++;
-  state.goal.set(toCartesian(destination.position));
+  state.goal = createGoal(graph, destination.position, destinationEnds);
   queue.clear();
   for (const { vertex, distance, arc } of listEdgeEnds(graph, origin)) {
     relaxVertex(graph, state, vertex, distance, arc);
   }
 
-  const destinationEnds = listEdgeEnds(graph, destination);
   const directPath = findPathWithinEdge(origin, destination);
   let lengthMeters = directPath?.lengthMeters ?? MAX_PATH_METERS;
   let lastArc = -1;

@@ -1,4 +1,5 @@
 import { labelComponents, removeSmallComponents } from "./components.js";
+import { buildLandmarkDistances } from "./landmarks.js";
 import { buildArcBearings, buildShapes, buildSpatialIndex } from "./shapes.js";
 import { nameSidewalks } from "./sidewalkNames.js";
 import { splitWays } from "./splitWays.js";
@@ -44,6 +45,9 @@ export function buildGraph(network) {
     edgeComponents: labelComponents(vertices),
     spatialIndex: buildSpatialIndex(edges, nodes),
   };
-  graph.edgeNames = nameSidewalks(graph);
-  return graph;
+  return {
+    ...graph,
+    edgeNames: nameSidewalks(graph),
+    landmarkDistances: buildLandmarkDistances(graph),
+  };
 }

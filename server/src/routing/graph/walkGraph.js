@@ -8,6 +8,7 @@ import { interpolatePosition } from "../geometry.js";
  *
  * @typedef {object} WalkGraph
  * @property {Float64Array} vertexCoordinates Cartesian x, y and z of each vertex.
+ * @property {Float32Array} landmarkDistances Walking distance from each vertex to each landmark.
  * @property {Uint32Array} adjacencyStarts The arcs that leave a vertex are the entries from
  *   `adjacencyStarts[vertex]` up to `adjacencyStarts[vertex + 1]` of the next three arrays.
  * @property {Uint32Array} adjacentArcs

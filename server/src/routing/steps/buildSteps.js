@@ -1,10 +1,19 @@
 import { measureTurn } from "../geometry.js";
 import { measureLineBearing } from "../routeLine.js";
+import { omitJogs } from "./jogs.js";
 import { classifyTurn } from "./maneuvers.js";
 import { mergeSteps } from "./mergeSteps.js";
-import { getSectionLength, omitJogs, splitIntoSections } from "./sections.js";
+import { getSectionLength, splitIntoSections } from "./sections.js";
 
 const BEARING_SPAN_METERS = 25;
+
+function selectSections(graph, line) {
+  const sections = splitIntoSections(graph, line);
+  const selected = omitJogs(sections);
+  if (selected.length > 0) return selected;
+  // The whole route is no more than a jog, so it becomes a single step.
+  return [{ ...sections[0], startMeters: 0, endMeters: line.offsets.at(-1) }];
+}
 
 function measureEntryBearing(line, section) {
   const span = Math.min(BEARING_SPAN_METERS, getSectionLength(section));
@@ -16,18 +25,19 @@ function measureExitBearing(line, section) {
   return measureLineBearing(line, section.endMeters - span, section.endMeters);
 }
 
+function getManeuver(line, previous, section, entryBearing) {
+  const turnDegrees = measureTurn(measureExitBearing(line, previous), entryBearing);
+  const keepsName = section.name !== null && section.name === previous.name;
+  return classifyTurn(turnDegrees, keepsName ? null : section.forkSide);
+}
+
 function addManeuvers(line, sections) {
   return sections.map((section, index) => {
     const { startMeters, endMeters, name, kind, forkSide } = section;
     const bearing = measureEntryBearing(line, section);
     const maneuver =
-      index === 0
-        ? "depart"
-        : classifyTurn(
-            measureTurn(measureExitBearing(line, sections[index - 1]), bearing),
-            forkSide,
-          );
-    return { startMeters, endMeters, name, kind, bearing, maneuver };
+      index === 0 ? "depart" : getManeuver(line, sections[index - 1], section, bearing);
+    return { startMeters, endMeters, name, kind, forkSide, bearing, maneuver };
   });
 }
 
@@ -44,7 +54,7 @@ function toRouteStep({ maneuver, name, bearing, kind }, distanceMeters) {
  * @param {import("../routeLine.js").RouteLine} line
  */
 export function buildSteps(graph, line) {
-  const sections = omitJogs(splitIntoSections(graph, line));
+  const sections = selectSections(graph, line);
   const steps = mergeSteps(addManeuvers(line, sections));
 
   const routeSteps = steps.map((step, index) => {

@@ -1,7 +1,7 @@
 import { measureTurn } from "../geometry.js";
 import { getOppositeArc } from "../graph/walkGraph.js";
+import { MAX_SLIGHT_DEGREES, MAX_STRAIGHT_DEGREES } from "./maneuvers.js";
 
-const MIN_TURN_DEGREES = 30;
 // Another exit is a plausible "straight on" unless it turns this much more than the route does.
 const FORK_MARGIN_DEGREES = 15;
 
@@ -14,7 +14,7 @@ export function isJunctionTurn(graph, arrivalArc, exitArc) {
   const vertex = graph.arcSources[exitArc];
   const arcCount = graph.adjacencyStarts[vertex + 1] - graph.adjacencyStarts[vertex];
   const turn = measureTurn(getArrivalBearing(graph, arrivalArc), graph.arcBearings[exitArc]);
-  return arcCount > 2 && Math.abs(turn) >= MIN_TURN_DEGREES;
+  return arcCount > 2 && Math.abs(turn) > MAX_STRAIGHT_DEGREES;
 }
 
 /**
@@ -27,6 +27,7 @@ export function findForkSide(graph, arrivalArc, exitArc) {
   const vertex = graph.arcSources[exitArc];
   const arrivalBearing = getArrivalBearing(graph, arrivalArc);
   const turn = measureTurn(arrivalBearing, arcBearings[exitArc]);
+  if (Math.abs(turn) > MAX_SLIGHT_DEGREES) return null;
 
   for (let index = adjacencyStarts[vertex]; index < adjacencyStarts[vertex + 1]; index++) {
     if (adjacentArcs[index] === exitArc) continue;

@@ -1,5 +1,5 @@
-const MAX_STRAIGHT_DEGREES = 30;
-const MAX_SLIGHT_DEGREES = 55;
+export const MAX_STRAIGHT_DEGREES = 30;
+export const MAX_SLIGHT_DEGREES = 55;
 const MAX_REGULAR_DEGREES = 130;
 const MAX_SHARP_DEGREES = 170;
 
@@ -9,10 +9,10 @@ const MAX_SHARP_DEGREES = 170;
  */
 export function classifyTurn(turnDegrees, forkSide) {
   const magnitude = Math.abs(turnDegrees);
-  const isLeft = turnDegrees < 0;
+  const side = turnDegrees < 0 ? "left" : "right";
   if (magnitude <= MAX_STRAIGHT_DEGREES) return forkSide ? `slight_${forkSide}` : "straight";
-  if (magnitude <= MAX_SLIGHT_DEGREES) return isLeft ? "slight_left" : "slight_right";
-  if (magnitude <= MAX_REGULAR_DEGREES) return isLeft ? "left" : "right";
-  if (magnitude <= MAX_SHARP_DEGREES) return isLeft ? "sharp_left" : "sharp_right";
+  if (magnitude <= MAX_SLIGHT_DEGREES) return `slight_${side}`;
+  if (magnitude <= MAX_REGULAR_DEGREES) return side;
+  if (magnitude <= MAX_SHARP_DEGREES) return `sharp_${side}`;
   return "u_turn";
 }
