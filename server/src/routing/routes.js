@@ -15,6 +15,9 @@ export function createRouteRouter({ database, config, logger }) {
   const plannerCache = createPlannerCache({ graphPath: config.walkGraphPath, logger });
   const router = Router();
 
+  // Loads at startup, so that a corrupt graph is logged before a customer asks for a route.
+  plannerCache.getPlanner();
+
   router.get("/route", async (request, response) => {
     const { from, to: accessPointId } = request.query;
     const origin = parseOrigin(from);
