@@ -3,7 +3,7 @@ import express from "express";
 
 import { createApp } from "../../server/src/app.js";
 import { openDatabase } from "../../server/src/database/openDatabase.js";
-import { startHttpServer } from "../../server/src/http/httpServer.js";
+import { createHttpServer } from "../../server/src/http/httpServer.js";
 import { createScheduler } from "../../server/src/jobs/scheduler.js";
 import { createLogger } from "../../server/src/logger.js";
 import { createMailer } from "../../server/src/mail/mailer.js";
@@ -17,19 +17,22 @@ import { prepareStreetFixtures } from "./streets/index.js";
 
 /** Wraps the real API with fixtures, an SMTP sink, CORS, fault injection and the /dev routes. */
 export async function startDevServer({ host, port, dataDirectory }) {
-  const httpServer = await startHttpServer({ host, port });
-  const baseUrl = `http://${host}:${httpServer.address().port}`;
-  const setup = createDevApp({ dataDirectory, baseUrl });
-  // Requests that arrive during the setup wait for it.
-  httpServer.on("request", async (request, response) => (await setup).app(request, response));
+  const app = express();
+  const httpServer = createHttpServer();
+  httpServer.serveApp(app);
+  const baseUrl = `http://${host}:${await httpServer.listen({ host, port })}`;
 
-  const { context } = await setup;
+  const setup = mountRoutes(app, { dataDirectory, baseUrl });
+  // Requests that arrive during the setup wait for it.
+  app.use((_request, _response, next) => setup.then(() => next()));
+
+  const context = await setup;
   await seedCustomers(context);
   context.scheduler.start();
   return { baseUrl };
 }
 
-async function createDevApp({ dataDirectory, baseUrl }) {
+async function mountRoutes(app, { dataDirectory, baseUrl }) {
   const smtpSink = await startSmtpSink();
   const config = await loadDevConfig({ dataDirectory, baseUrl, smtpUrl: smtpSink.url });
   const database = await openDatabase(config.databasePath);
@@ -47,10 +50,10 @@ async function createDevApp({ dataDirectory, baseUrl }) {
     radiusClient: createRadiusClient(config),
   };
 
-  const app = express()
+  app
     .use(cors({ exposedHeaders: "Retry-After", maxAge: 600 }))
     .use("/dev", createControlRouter(context))
     .use(context.faultInjector.handleRequest)
     .use(createApp({ ...dependencies, validateResponses: true }));
-  return { app, context };
+  return context;
 }

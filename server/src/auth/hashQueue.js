@@ -8,16 +8,18 @@ import { HttpError } from "../http/HttpError.js";
 export const HashPriority = { APP: 0, NETWORK: 1 };
 
 // Leaves one core for the event loop, and one of libuv's four threads for compression and files.
-const CONCURRENCY = Math.max(1, Math.min(3, availableParallelism() - 1));
-const MAX_WAITING_PER_PRIORITY = 32 * CONCURRENCY;
+const DEFAULT_CONCURRENCY = Math.max(1, Math.min(3, availableParallelism() - 1));
 
-/** Bounds the Argon2 work in progress. Overflow is refused with 503 rather than left to time out. */
-export function createHashQueue() {
-  const queue = new PQueue({ concurrency: CONCURRENCY });
+/** Bounds Argon2 work. Beyond `maxWaitingCount` tasks of one priority, it refuses with 503. */
+export function createHashQueue({
+  concurrency = DEFAULT_CONCURRENCY,
+  maxWaitingCount = 32 * concurrency,
+} = {}) {
+  const queue = new PQueue({ concurrency });
 
   return {
     async runTask(task, priority = HashPriority.APP) {
-      if (queue.sizeBy({ priority }) >= MAX_WAITING_PER_PRIORITY) {
+      if (queue.sizeBy({ priority }) >= maxWaitingCount) {
         throw new HttpError(503, "overloaded", "Too many password checks are in progress.", {
           retryAfterSeconds: 2,
         });

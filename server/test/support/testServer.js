@@ -5,7 +5,7 @@ import { onTestFinished } from "vitest";
 import { createApp } from "../../src/app.js";
 import { loadConfig } from "../../src/config.js";
 import { openDatabase } from "../../src/database/openDatabase.js";
-import { startHttpServer, stopHttpServer } from "../../src/http/httpServer.js";
+import { createHttpServer } from "../../src/http/httpServer.js";
 import { createScheduler } from "../../src/jobs/scheduler.js";
 import { createMailer } from "../../src/mail/mailer.js";
 import { createTestEnvironment } from "./environment.js";
@@ -34,8 +34,9 @@ export async function startTestServer({
 } = {}) {
   const directory = await createTemporaryDirectory();
   const smtpSink = await startSmtpSink();
-  const httpServer = await startHttpServer({ host: "127.0.0.1", port: 0 });
-  const baseUrl = `http://127.0.0.1:${httpServer.address().port}`;
+  const httpServer = createHttpServer();
+  const port = await httpServer.listen({ host: "127.0.0.1", port: 0 });
+  const baseUrl = `http://127.0.0.1:${port}`;
   const overrides = { PUBLIC_URL: baseUrl, SMTP_URL: smtpSink.url, ...environment };
   const config = loadConfig(await createTestEnvironment(directory, overrides));
 
@@ -45,10 +46,10 @@ export async function startTestServer({
   const mailer = createMailer(config);
   const dependencies = { database, mailer, clock: createManualClock(now), config, logger };
   const scheduler = createScheduler(dependencies);
-  httpServer.on("request", createApp({ ...dependencies, hashQueue, validateResponses: true }));
+  httpServer.serveApp(createApp({ ...dependencies, hashQueue, validateResponses: true }));
 
   onTestFinished(async () => {
-    await Promise.all([stopHttpServer(httpServer), scheduler.stop()]);
+    await Promise.all([httpServer.stop(), scheduler.stop()]);
     mailer.close();
     database.close();
     await smtpSink.close();

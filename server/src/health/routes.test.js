@@ -1,0 +1,18 @@
+import { describe, expect, it } from "vitest";
+
+import { startTestServer } from "../../test/support/testServer.js";
+
+describe("GET /health", () => {
+  it("responds with 200 when the database answers", async () => {
+    const { client } = await startTestServer();
+
+    expect(await client.get("/health")).toMatchObject({ status: 200, body: { status: "ok" } });
+  });
+
+  it("responds with 500 when it does not", async () => {
+    const { client, database } = await startTestServer();
+    database.close();
+
+    expect((await client.get("/health")).status).toBe(500);
+  });
+});
