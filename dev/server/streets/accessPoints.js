@@ -42,7 +42,7 @@ function listRoutableSites(ways, graph) {
     });
 }
 
-/** Weighted sampling without replacement; a site's weight falls with its distance from the centre. */
+/** Samples without replacement, with weights that fall with the distance from CITY_CENTER. */
 function sampleSites(sites, random) {
   return sites
     .map((site) => {

@@ -11,7 +11,10 @@ const PROGRESS_PER_SCAN = 0.4;
  * Builds the walk graph of the .osm.pbf extract at `inputPath` and writes it to `outputPath`.
  * On any error the previous file at `outputPath` is unchanged.
  *
- * @param {{ inputPath: string, outputPath: string, onProgress?: (fraction: number) => void }} options
+ * @param {object} options
+ * @param {string} options.inputPath
+ * @param {string} options.outputPath
+ * @param {(fraction: number) => void} [options.onProgress] Receives values from 0 to 1.
  * @returns {Promise<{ wayCount: number, vertexCount: number, edgeCount: number }>}
  */
 export async function importOsm({ inputPath, outputPath, onProgress = () => {} }) {

@@ -59,7 +59,7 @@ export function findNearestLocation(graph, [lat, lng], radiusMeters, edgeFilter)
   return { edge: nearestEdge, offsetMeters, position };
 }
 
-/** Returns the nearest location on any edge, or null if it is over MAX_SNAP_DISTANCE_METERS away. */
+/** Returns the nearest location within MAX_SNAP_DISTANCE_METERS on any edge, or null. */
 export function snapPosition(graph, position) {
   for (const radiusMeters of SEARCH_RADII_METERS) {
     const location = findNearestLocation(graph, position, radiusMeters);

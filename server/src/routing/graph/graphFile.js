@@ -39,12 +39,12 @@ export async function readGraphFile(graphPath) {
   const version = file.readUInt32LE(VERSION_OFFSET);
   if (version !== FORMAT_VERSION) {
     throw new Error(
-      `${graphPath} has format version ${version}, expected ${FORMAT_VERSION}; run import-osm again`,
+      `${graphPath} has format version ${version}, expected ${FORMAT_VERSION}; rerun import-osm`,
     );
   }
   const body = file.subarray(HEADER_BYTE_COUNT);
   if (crc32(body) !== file.readUInt32LE(CHECKSUM_OFFSET)) {
-    throw new Error(`${graphPath} has a checksum mismatch; run import-osm again`);
+    throw new Error(`${graphPath} has a checksum mismatch; rerun import-osm`);
   }
   const graph = deserialize(body);
   return { ...graph, spatialIndex: Flatbush.from(graph.spatialIndex) };

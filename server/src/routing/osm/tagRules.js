@@ -58,5 +58,8 @@ export function getWayKind(tags) {
 
 /** Returns the name, else a street's road number, else null. */
 export function getWayName(tags) {
-  return tags.name || (getWayKind(tags) === "street" && tags.ref) || null;
+  const kind = getWayKind(tags);
+  // A crossing's name may be that of the street that it crosses, not the one that it continues.
+  if (kind === "crossing") return null;
+  return tags.name || (kind === "street" && tags.ref) || null;
 }

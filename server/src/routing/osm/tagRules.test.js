@@ -132,6 +132,7 @@ describe("getWayName", () => {
     [{ highway: "primary", name: "Quay Road", ref: "N230" }, "Quay Road"],
     [{ highway: "primary", ref: "N230" }, "N230"],
     [{ railway: "platform", ref: "4" }, null],
+    [{ highway: "footway", footway: "crossing", name: "Quay Road" }, null],
     [{ highway: "service" }, null],
   ])("names %j as %s", (tags, expectedName) => {
     expect(getWayName(tags)).toBe(expectedName);
