@@ -1,14 +1,14 @@
 import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { fitCamera, getVisibleRegion, toScreenPoint } from "./camera";
+import { fitCamera, getVisibleRegion, projectPosition, toScreenPoint } from "./camera";
 import { clusterPoints } from "./clusterPoints";
 import { ProjectionContext, UserLocationDot } from "./overlays";
 import { StreetLayer } from "./StreetLayer";
 import { useMapGestures } from "./useMapGestures";
 
-const getGeometryColor = (mapStyle, featureType) =>
-  mapStyle.find((rule) => rule.featureType === featureType && rule.elementType === "geometry")
+const getStyleColor = (mapStyle, featureType, elementType = "geometry") =>
+  mapStyle.find((rule) => rule.featureType === featureType && rule.elementType === elementType)
     .stylers[0].color;
 
 /** @param {import("~/device/map").MapViewProps & { loadStreets: () => Promise<object[]> }} props */
@@ -62,15 +62,20 @@ export function MapSurface({
     <View
       {...gestureProps}
       onLayout={handleLayout}
-      style={[styles.surface, { backgroundColor: getGeometryColor(mapStyle, "all") }]}
+      style={[styles.surface, { backgroundColor: getStyleColor(mapStyle, "all") }]}
       testID="coverage-map"
     >
-      <ProjectionContext value={(position) => toScreenPoint(position, camera, frame)}>
+      <ProjectionContext
+        value={(position) => toScreenPoint(projectPosition(position), camera, frame)}
+      >
         {layout && (
           <StreetLayer
             loadStreets={loadStreets}
-            scale={camera.scale}
-            color={getGeometryColor(mapStyle, "road")}
+            camera={camera}
+            frame={frame}
+            surfaceHeight={height}
+            roadColor={getStyleColor(mapStyle, "road")}
+            labelColor={getStyleColor(mapStyle, "all", "labels.text.fill")}
           />
         )}
         {children}

@@ -53,8 +53,7 @@ export function zoomCamera(camera, factor) {
   return { ...camera, scale: clampScale(camera.scale * factor) };
 }
 
-export function toScreenPoint(position, camera, frame) {
-  const { x, y } = projectPosition(position);
+export function toScreenPoint({ x, y }, camera, frame) {
   return {
     x: (x - camera.x) * camera.scale + frame.width / 2,
     y: (y - camera.y) * camera.scale + frame.top + frame.height / 2,

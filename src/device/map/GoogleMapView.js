@@ -25,6 +25,11 @@ function getClusterPoints(clusterIndex, clusterId) {
   }
 }
 
+// Android reports a negative span when the map shows the antimeridian.
+function normalizeRegion({ longitudeDelta, ...region }) {
+  return { ...region, longitudeDelta: longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360 };
+}
+
 function useOrderedPoints(points) {
   const [state, setState] = useState({ points, orderedPoints: points });
   if (state.points !== points) {
@@ -111,7 +116,7 @@ export function GoogleMapView({
       onMapReady={() => setIsReady(true)}
       onMapLoaded={onLoad}
       onPress={onPress}
-      onRegionChangeComplete={(region) => onRegionChange(region)}
+      onRegionChangeComplete={(region) => onRegionChange(normalizeRegion(region))}
     >
       {mapChildren}
     </ClusteredMapView>

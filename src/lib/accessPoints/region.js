@@ -11,7 +11,7 @@ import { findNearestAccessPoints } from "./findNearestAccessPoints";
 
 const MARGIN_FACTOR = 1.4;
 const MAX_MERCATOR_LATITUDE = 85;
-const STREET_SPAN_METERS = 900;
+const STREET_SPAN_METERS = 450;
 const MAX_NEARBY_DISTANCE_METERS = 50_000;
 
 function scaleRegion(region, scale) {

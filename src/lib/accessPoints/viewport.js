@@ -18,7 +18,9 @@ const VIEWPORT_REACH = 0.8;
 // A power of two above the Earth's circumference. Fixed thresholds keep aggregates still in a pan.
 const MAX_EXTENT_METERS = 2 ** 26;
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 56;
+// At street level only overlapping pins merge. Further out, badges with long counts need room.
+const MIN_STREET_ZOOM = 16;
+const CLUSTER_RADII = { street: 36, overview: 64 };
 
 function isNearRegion({ bounds }, region) {
   return (
@@ -62,9 +64,9 @@ export function selectViewportPoints(root, region) {
  * rebuilt for every region, so only its own zoom level is computed.
  */
 export function getClusterOptions(region, mapWidth) {
-  const zoom = Math.max(
-    0,
-    Math.round(Math.log2((360 * mapWidth) / (region.longitudeDelta * TILE_SIZE))),
-  );
-  return { minZoom: zoom, maxZoom: zoom, radius: CLUSTER_RADIUS, extent: TILE_SIZE };
+  const worldWidth = (360 * mapWidth) / region.longitudeDelta;
+  const zoom = Math.max(0, Math.round(Math.log2(worldWidth / TILE_SIZE)));
+  const radius = zoom >= MIN_STREET_ZOOM ? CLUSTER_RADII.street : CLUSTER_RADII.overview;
+  // With a tile's displayed size as the extent, the radius is in screen points.
+  return { minZoom: zoom, maxZoom: zoom, radius, extent: worldWidth / 2 ** zoom };
 }

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Notice } from "~/components/Notice";
 import { CacheBadge } from "~/containers/CacheBadge";
 import { useStores } from "~/hooks/runtime";
-import { defineStyles, SHADOWS } from "~/theme";
+import { useIsOnline } from "~/hooks/storeState";
+import { defineStyles, RADII, SHADOWS } from "~/theme";
 
 import { LocationNotice } from "../LocationNotice";
 import { describeNoResults } from "./describeNoResults";
@@ -13,6 +15,7 @@ export function SearchNotices({ search, mapStatus, hasPosition, isListMode, hasL
   const { t } = useTranslation();
   const styles = useStyles();
   const { index, error, syncedAt } = useStore(useStores().accessPoints);
+  const isOffline = useIsOnline() === false;
   const retryAction = { label: t("common.retry"), onPress: mapStatus.retryLoading };
 
   return (
@@ -28,13 +31,18 @@ export function SearchNotices({ search, mapStatus, hasPosition, isListMode, hasL
       )}
       {isListMode && search.query === "" && <LocationNotice />}
       {!hasList && search.filteredQuadtree.accessPoints.length === 0 && (
-        <Notice {...describeNoResults(search)} isAnnounced style={styles.floatingNotice} />
+        <Notice {...describeNoResults(search)} isAnnounced style={styles.floating} />
       )}
-      <CacheBadge query={{ data: index, isError: error !== null, dataUpdatedAt: syncedAt }} />
+      {(isOffline || error !== null) && (
+        <View style={[styles.badge, !hasList && styles.floating]}>
+          <CacheBadge query={{ data: index, isError: true, dataUpdatedAt: syncedAt }} />
+        </View>
+      )}
     </>
   );
 }
 
 const useStyles = defineStyles(() => ({
-  floatingNotice: { boxShadow: SHADOWS.floating },
+  badge: { alignSelf: "center", borderRadius: RADII.pill },
+  floating: { boxShadow: SHADOWS.floating },
 }));
