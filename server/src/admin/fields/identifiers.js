@@ -1,10 +1,10 @@
+import { MAX_PASSWORD_BYTES } from "../../account/passwordRules.js";
 import { isValidEmail, normalizeUsername } from "../../lib/identifiers.js";
 import { FieldError } from "./FieldError.js";
 import { assertNotScientificNotation } from "./numbers.js";
 import { parseText } from "./text.js";
 
 const MAX_IDENTIFIER_LENGTH = 64;
-const MAX_PASSWORD_BYTES = 240;
 const INTEGER_WITH_DECIMALS = /^\+?\d+[.,]00?$/;
 const CUSTOMER_REF = /^[\p{L}\p{N}][\p{L}\p{N}\p{Pd} ._/+]*$/u;
 const INTERNATIONAL_NUMBER = /^(?:\+|00)?([1-9]\d{7,14})$/;
