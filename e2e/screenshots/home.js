@@ -1,14 +1,13 @@
+import { createMobileCustomerOptions, HOTSPOT_SSID } from "../../tests/support/fixtures";
 import { defineScreenshots } from "../support/defineScreenshots";
 
-const GB = 1024 ** 3;
-const ON_HOTSPOT = { ssid: "Veranda WiFi" };
+const ON_HOTSPOT = { ssid: HOTSPOT_SSID };
 
 function createCustomerOptions(usedGigabytes, allowanceGigabytes = 5) {
-  const mobileUsage = {
-    usedBytes: Math.round(usedGigabytes * GB),
-    allowanceBytes: allowanceGigabytes && allowanceGigabytes * GB,
+  return {
+    ...createMobileCustomerOptions(usedGigabytes, allowanceGigabytes),
+    hasSampleActivity: true,
   };
-  return { hasSampleActivity: true, hasMobileLine: true, mobileUsage };
 }
 
 async function openHome(app, options) {

@@ -17,13 +17,15 @@ async function servePreviewBuild() {
     [
       require.resolve("expo/bin/cli"),
       "export",
-      DEV_PROJECT_DIRECTORY,
       "--platform",
       "web",
       "--output-dir",
       outputDirectory,
     ],
-    { env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
+    {
+      cwd: DEV_PROJECT_DIRECTORY,
+      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    },
   );
 
   const httpServer = express().use(express.static(outputDirectory)).listen(0, "127.0.0.1");

@@ -37,7 +37,7 @@ export function EmptyState({ icon, title, message, tone = "primary", action }) {
 }
 
 const useStyles = defineStyles(() => ({
-  container: { alignItems: "center", paddingHorizontal: 8, paddingVertical: 20 },
+  container: { alignItems: "center", paddingHorizontal: 16, paddingVertical: 24 },
   title: { marginTop: 16 },
   message: { marginTop: 4, maxWidth: 300 },
   action: { marginTop: 16, minWidth: 132 },

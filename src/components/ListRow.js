@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
-import { defineStyles } from "~/theme";
+import { defineStyles, MIN_TOUCH_SIZE } from "~/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -43,7 +43,7 @@ export function ListRow({
   const isNarrow = useIsNarrowLayout();
 
   const content = (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, Boolean(subtitle) && styles.twoLineRow, style]}>
       {leading}
       <View style={styles.text}>
         <Text variant="title" color={titleColor}>
@@ -55,7 +55,11 @@ export function ListRow({
           </Text>
         )}
         {children}
-        {isNarrow && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
+        {isNarrow && trailing && (
+          <View testID="common-row-stacked-trailing" style={styles.stackedTrailing}>
+            {trailing}
+          </View>
+        )}
       </View>
       {!isNarrow && trailing}
       {hasChevron && <Icon name="chevron-right" size={22} color="onSurfaceVariant" />}
@@ -81,10 +85,11 @@ const useStyles = defineStyles(() => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 14,
-    minHeight: 52,
+    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 16,
-    paddingVertical: 14,
+    paddingVertical: 12,
   },
+  twoLineRow: { paddingVertical: 14 },
   text: { flex: 1 },
   stackedTrailing: { alignItems: "flex-start", marginTop: 6 },
 }));

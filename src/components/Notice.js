@@ -76,7 +76,7 @@ export function Notice({
   );
 }
 
-const useStyles = defineStyles(() => ({
+const useStyles = defineStyles(({ colors }) => ({
   notice: {
     flexDirection: "row",
     alignItems: "center",
@@ -87,5 +87,5 @@ const useStyles = defineStyles(() => ({
   },
   text: { flex: 1 },
   action: { marginVertical: -10, marginLeft: -10, marginRight: -12 },
-  stackedAction: { alignSelf: "flex-start", marginLeft: -14, marginBottom: -10 },
+  stackedAction: { alignSelf: "flex-start", marginTop: 8, backgroundColor: colors.surface },
 }));

@@ -30,6 +30,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped = contentHeight > viewportHeight + 1;
   const isForm = variant === "form";
   const backgroundStyle = isForm ? styles.formBackground : styles.cardsBackground;
 
@@ -41,6 +44,8 @@ export function Screen({
         bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         {...scrollViewProps}
       >
         <View style={isForm ? styles.formContent : styles.cardsContent}>{children}</View>
@@ -49,7 +54,11 @@ export function Screen({
         <KeyboardStickyView
           testID="common-screen-footer"
           offset={{ opened: insets.bottom }}
-          style={[backgroundStyle, { paddingBottom: insets.bottom }]}
+          style={[
+            backgroundStyle,
+            isContentClipped && styles.footerEdge,
+            { paddingBottom: insets.bottom },
+          ]}
         >
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -71,6 +80,7 @@ const useStyles = defineStyles(({ colors }) => ({
   cardsContent: { ...CONTENT_COLUMN, gap: 12, padding: 16 },
   formContent: { ...CONTENT_COLUMN, gap: 12, padding: 24 },
   footer: { ...CONTENT_COLUMN, gap: 4, paddingHorizontal: 16, paddingVertical: 8 },
+  footerEdge: { boxShadow: `0 -1px 0 ${colors.outlineVariant}` },
   footerNotice: { marginBottom: 8 },
   formFooter: { paddingHorizontal: 24 },
 }));

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "~/components/Icon";
 import { Text } from "~/components/Text";
@@ -39,8 +40,9 @@ function TabButton({ routeName, isSelected, onPress }) {
 }
 
 /** @param {import("@react-navigation/bottom-tabs").BottomTabBarProps} props */
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, navigation }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
 
   return (
     <View testID="navigation-tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -78,3 +78,28 @@ export async function signOut() {
   await pressDialogButton("Sign out");
   await screen.findByText("Your Wi-Fi, all over town");
 }
+
+export async function submitCredentialRequest({ customerId, email }) {
+  await pressButton("I need credentials");
+  await fillField("Customer ID or national ID", customerId);
+  await fillField("Email", email);
+  await pressControl("checkbox", /^I agree/);
+  await pressButton("Request credentials");
+}
+
+export async function submitPasswordChange(
+  currentPassword,
+  newPassword,
+  confirmation = newPassword,
+) {
+  await fillField("Current password", currentPassword);
+  await fillField("New password", newPassword);
+  await fillField("Confirm new password", confirmation);
+  await pressButton("Change password");
+}
+
+export async function submitMessage(body) {
+  await fillField("Message", body);
+  await fillField("Reply email", "reply@example.com");
+  await pressButton("Send");
+}

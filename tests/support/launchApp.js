@@ -5,6 +5,7 @@ import { App } from "~/app/App";
 
 import { createMapStandIn } from "../../dev/map";
 import { createSimulatedDevice } from "../../dev/standIns";
+import { signIn } from "./actions";
 import { createSignedInDeviceState } from "./createSignedInDeviceState";
 import { createDevServerClient } from "./devServerClient";
 
@@ -22,6 +23,9 @@ export async function launchApp({
   faults = [],
   services: serviceOverrides,
 } = {}) {
+  // Responses of a real server arrive at any time, so their updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
   await server.setFaults(...faults);
   const device = createSimulatedDevice({
     httpConfig: server.httpConfig,
@@ -78,4 +82,14 @@ export async function launchSignedInApp({ customer: customerOptions, ...options 
   const deviceState = await createSignedInDeviceState(server, customer, options);
 
   return { customer, ...(await launchApp({ ...options, server, deviceState })) };
+}
+
+/** `launchApp` for a new customer, who signs in and arrives at wizard step 1. */
+export async function launchWizard({ customer: customerOptions, ...options } = {}) {
+  const app = await launchApp(options);
+  const customer = await app.server.createCustomer(customerOptions);
+  await signIn(customer);
+  await screen.findByText("Step 1 of 4");
+
+  return { customer, ...app };
 }

@@ -12,7 +12,17 @@ jest.mock(
 setUpTests();
 
 // Queries wait for a real server, which hashes passwords while other test files use the CPU.
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 14_000 });
+
+// Otherwise `findBy` and `waitFor` would advance fake timers ahead of the server's responses.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = "true";
+
+// Caused by imports in @react-navigation/stack and react-native-toast-notifications.
+const LIBRARY_DEPRECATION_PATTERN = /^(InteractionManager|SafeAreaView) has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_DEPRECATION_PATTERN.test(message)) printWarning(message, ...details);
+};
 
 afterEach(() => {
   jest.useRealTimers();

@@ -20,7 +20,7 @@ export function ActivityLists({ devices, networkSessions }) {
   if (devices.length === 0 && networkSessions.length === 0) {
     const openCoverage = () => navigation.popTo("Tabs", { screen: "Coverage" });
     return (
-      <Card>
+      <Card isPadded={false}>
         <EmptyState
           icon="devices"
           title={t("emptyTitle")}

@@ -28,7 +28,7 @@ export function CheckRow({ check, onRemedy }) {
             <Icon {...STATUS_ICONS[status]} />
           )}
         </View>
-        <View style={styles.text}>
+        <View style={[styles.text, status !== "failed" && styles.singleLine]}>
           <Text variant="title">{title}</Text>
           <Text variant="secondary" color={status === "failed" ? "error" : "onSurfaceVariant"}>
             {findingText}
@@ -49,9 +49,16 @@ export function CheckRow({ check, onRemedy }) {
 }
 
 const useStyles = defineStyles(() => ({
-  row: { paddingHorizontal: 16, paddingVertical: 10 },
+  row: { paddingHorizontal: 16, paddingVertical: 11 },
   result: { flexDirection: "row", alignItems: "center", gap: 14 },
   icon: { width: 24 },
   text: { flex: 1 },
+  singleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 12,
+  },
   remedy: { alignSelf: "flex-start", marginLeft: 38, marginTop: 8, marginBottom: 4 },
 }));

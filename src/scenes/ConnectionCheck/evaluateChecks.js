@@ -1,4 +1,8 @@
-import { findLocationProblem, isWifiWithoutInternet } from "~/lib/connectionStatus";
+import {
+  findLocationProblem,
+  isNetworkOnline,
+  isWifiWithoutInternet,
+} from "~/lib/connectionStatus";
 import { DAY_MS } from "~/lib/durations";
 
 /** About the outdoor range of an access point. */
@@ -25,8 +29,10 @@ function checkWifi({ network }) {
   return createFailure("wifiOff", "turnOnWifi");
 }
 
-function checkProfile({ setupState, updateReason }) {
-  if (setupState === "configured") return createPass("profileCurrent");
+function checkProfile({ setupState, updateReason, network }) {
+  if (setupState === "configured") {
+    return createPass(isNetworkOnline(network) ? "profileCurrent" : "profileInstalled");
+  }
   if (setupState === "needs_update") return createFailure(updateReason, "reinstall");
   return createFailure("profileNotInstalled", "setUp");
 }

@@ -17,7 +17,7 @@ function PeriodTotal({ usage, label, color, testID }) {
   return (
     <View accessible testID={testID} style={styles.total}>
       <UsageFigure byteCount={getTotalBytes(usage)} color={color} />
-      <Text variant="secondary" color="onSurfaceVariant">
+      <Text variant="secondary" color="onSurfaceVariant" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -61,4 +61,5 @@ export function HotspotFigures({ month, last30Days, now }) {
 const useStyles = defineStyles(() => ({
   totals: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
   total: { flexGrow: 1, minWidth: "47%" },
+  label: { marginTop: -4 },
 }));

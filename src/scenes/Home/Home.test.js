@@ -1,0 +1,164 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import {
+  createMobileCustomerOptions,
+  CUSTOMER_WITH_USAGE,
+  HOTSPOT_SSID,
+  launchSignedInApp,
+  pressButton,
+  pullToRefresh,
+} from "../../../tests/support";
+
+const launchOnHotspot = (deviceState) =>
+  launchSignedInApp({ deviceState: { ssid: HOTSPOT_SSID, ...deviceState } });
+
+describe("connection card", () => {
+  it("names another Wi-Fi network", async () => {
+    await launchSignedInApp({ deviceState: { ssid: "Office" } });
+
+    expect(
+      await screen.findByRole("button", { name: "Not connected, You’re on Office" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows the time of a connection that the app saw begin", async () => {
+    const app = await launchSignedInApp();
+    await screen.findByText("Not connected");
+
+    await app.setDeviceState({ ssid: HOTSPOT_SSID });
+
+    expect(await screen.findByText(/^Veranda WiFi · since \d+:\d\d$/)).toBeOnTheScreen();
+  });
+
+  it("reads the SSID after the permission is granted, and claims no start time", async () => {
+    await launchOnHotspot({ locationPermission: "requestable" });
+    await screen.findByText("Status unknown");
+
+    await pressButton("Allow");
+
+    expect(
+      await screen.findByRole("button", { name: "Connected to the network, Veranda WiFi" }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ locationPermission: "blocked" }, "Allow", "settings:app"],
+    [{ isLocationPrecise: false }, "Settings", "settings:app"],
+    [{ areLocationServicesEnabled: false }, "Turn on", "settings:location"],
+  ])("offers a remedy for %j", async (deviceState, buttonName, expectedLink) => {
+    const app = await launchOnHotspot(deviceState);
+
+    await pressButton(buttonName);
+
+    expect(app.getDeviceState().openedLinks).toEqual([expectedLink]);
+  });
+
+  it("reads the SSID again on resume", async () => {
+    const app = await launchOnHotspot({ isLocationPrecise: false });
+    await screen.findByText("Status unknown");
+
+    await app.resume({ isLocationPrecise: true });
+
+    expect(await screen.findByText("Connected to the network")).toBeOnTheScreen();
+  });
+
+  it("posts the notification once its permission is granted in the settings", async () => {
+    const app = await launchOnHotspot({ notificationPermission: "blocked" });
+    await screen.findByText("Connected to the network");
+
+    await app.resume({ notificationPermission: "granted" });
+
+    await waitFor(() =>
+      expect(app.getDeviceState().connectionNotification).toEqual({ ssid: "Veranda WiFi" }),
+    );
+  });
+
+  it.each([{ isInternetReachable: false }, { isUsingCellularFallback: true }])(
+    'leads from "Connected, no internet" to the check for %j',
+    async (deviceState) => {
+      const app = await launchOnHotspot({ platform: "android" });
+      await screen.findByText("Connected to the network");
+      await app.setDeviceState(deviceState);
+      expect(screen.getByText("Connected, no internet")).toBeOnTheScreen();
+
+      await pressButton("Check");
+
+      expect(await screen.findByText(/^This Wi-Fi has no internet/)).toBeOnTheScreen();
+    },
+  );
+});
+
+describe("hotspot card", () => {
+  it("explains that there is no usage yet", async () => {
+    await launchSignedInApp();
+
+    expect(await screen.findByText("No usage yet")).toBeOnTheScreen();
+  });
+
+  it("gives the chart a text equivalent", async () => {
+    await launchSignedInApp({ customer: CUSTOMER_WITH_USAGE });
+
+    expect(
+      await screen.findByRole("image", {
+        name: /Used on 1 of 30 days\. The highest was 1\.4 GB on/,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it("recovers from an error without cache on Try again", async () => {
+    const { server } = await launchSignedInApp({
+      faults: [{ type: "respond", path: "/usage/hotspot", status: 500 }],
+    });
+    await screen.findByText("Couldn’t load your usage");
+    await server.setFaults();
+
+    await pressButton("Try again");
+
+    expect(await screen.findByText("No usage yet")).toBeOnTheScreen();
+  });
+
+  it("loads by itself when the connection returns", async () => {
+    const app = await launchSignedInApp({ deviceState: { isAirplaneMode: true } });
+    await screen.findByText("Couldn’t load your usage");
+
+    await app.setDeviceState({ isAirplaneMode: false });
+
+    expect(await screen.findByText("No usage yet")).toBeOnTheScreen();
+  });
+});
+
+describe("mobile card", () => {
+  it.each([
+    [1.3, { width: "26%", backgroundColor: "#1864ab" }],
+    [5.4, { width: "100%", backgroundColor: "#f59f00" }],
+  ])("draws the bar for %d GB of 5 GB", async (usedGigabytes, expectedStyle) => {
+    await launchSignedInApp({ customer: createMobileCustomerOptions(usedGigabytes, 5) });
+
+    expect(await screen.findByTestId("common-progress-fill")).toHaveStyle(expectedStyle);
+  });
+
+  it("shows only the used figure without an allowance", async () => {
+    await launchSignedInApp({ customer: createMobileCustomerOptions(12.4, null) });
+
+    expect(await screen.findByText("12.4 GB")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Mobile data used")).toBeNull();
+  });
+
+  it("does not present a month without figures as zero", async () => {
+    await launchSignedInApp({ customer: { hasMobileLine: true } });
+
+    expect(await screen.findByText(/^No figures for this month yet/)).toBeOnTheScreen();
+  });
+
+  it("has its own badge when only its refresh fails", async () => {
+    const { server } = await launchSignedInApp({ customer: createMobileCustomerOptions(1.3, 5) });
+    await screen.findByText("26% used");
+    await server.setFaults({ type: "respond", path: "/usage/mobile", status: 500 });
+
+    await pullToRefresh();
+
+    await waitFor(() =>
+      expect(screen.getByTestId("home-mobile-card")).toHaveTextContent(/Last updated/),
+    );
+  });
+});
