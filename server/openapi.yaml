@@ -15,6 +15,7 @@ paths:
   /health:
     get:
       operationId: getHealth
+      description: Not rate limited.
       security: []
       responses:
         "200":
@@ -26,6 +27,12 @@ paths:
                 required: [status]
                 properties:
                   status: { type: string, enum: [ok] }
+        default: { $ref: "#/components/responses/Problem" }
+    head:
+      operationId: checkHealth
+      security: []
+      responses:
+        "200": { description: The database answers. }
         default: { $ref: "#/components/responses/Problem" }
 
   /auth/login:

@@ -1,4 +1,3 @@
-import { existsSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 
@@ -63,5 +62,5 @@ export async function seedContent({ database, dataDirectory, accessPoints }) {
   await writeFile(accessPointsPath, rows.map((row) => row.join("\t")).join("\n"));
 
   await importAccessPoints(database, accessPointsPath, { force: true });
-  if (existsSync(FAQ_PATH)) await importFaq(database, FAQ_PATH);
+  await importFaq(database, FAQ_PATH);
 }

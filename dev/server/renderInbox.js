@@ -12,7 +12,7 @@ const STYLE = `
 function renderMessage({ to, subject, html }, isOpen) {
   return `<details${isOpen ? " open" : ""}>
     <summary><strong>${escapeHtml(subject)}</strong> <small>to ${escapeHtml(to)}</small></summary>
-    <iframe sandbox title="${escapeHtml(subject)}" srcdoc="${escapeHtml(html)}"></iframe>
+    <iframe sandbox="allow-same-origin" title="${escapeHtml(subject)}" srcdoc="${escapeHtml(html)}"></iframe>
   </details>`;
 }
 

@@ -1,18 +1,18 @@
 -- mac_address is "AA:BB:CC:DD:EE:FF", or '' when the access point reported none.
 
+-- The primary key stores an account's sessions together, so that one page read finds most of them.
 CREATE TABLE network_sessions (
-  id INTEGER PRIMARY KEY,
   account_id INTEGER NOT NULL REFERENCES accounts (id),
-  session_key TEXT NOT NULL, -- NAS, device and Acct-Session-Id
-  mac_address TEXT NOT NULL,
   started_at INTEGER NOT NULL,
+  session_key TEXT NOT NULL, -- hash of NAS, device and Acct-Session-Id
+  mac_address TEXT NOT NULL,
   last_event_at INTEGER NOT NULL,
   bytes_down INTEGER NOT NULL, -- highest cumulative counter so far
   bytes_up INTEGER NOT NULL,
-  is_stopped INTEGER NOT NULL
-) STRICT;
+  is_stopped INTEGER NOT NULL,
+  PRIMARY KEY (account_id, started_at, session_key)
+) STRICT, WITHOUT ROWID;
 
-CREATE INDEX network_sessions_by_account ON network_sessions (account_id, last_event_at);
 CREATE INDEX network_sessions_by_age ON network_sessions (last_event_at);
 
 CREATE TABLE daily_usage (

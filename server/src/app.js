@@ -54,8 +54,11 @@ export function createApp(options) {
   app.disable("etag");
   app.disable("x-powered-by");
 
-  app.use(createRequestLogger(dependencies), helmet(), disableCaching);
-  app.use(createCallerIdentification(dependencies));
+  app.use(helmet(), disableCaching);
+  // Ahead of the rate limit: every phone behind a hotspot's address polls it to detect internet access.
+  app.use("/health", createHealthRouter(dependencies));
+
+  app.use(createRequestLogger(dependencies), createCallerIdentification(dependencies));
   app.use(createRateLimit({ requestCount, windowSeconds: 60 }));
   app.use("/radius", requireRadiusServer, createRadiusRouter(dependencies));
 
@@ -71,7 +74,6 @@ export function createApp(options) {
   app.use("/ca-certificate", createCaCertificateRouter(dependencies));
   app.use("/credential-requests", limitMailRate, createCredentialRequestRouter(dependencies));
   app.use("/contact", limitMailRate, createContactRouter(dependencies));
-  app.use("/health", createHealthRouter(dependencies));
   app.use("/faq", compress, createFaqRouter(dependencies));
   app.use("/access-points", compress, createAccessPointRouter(dependencies));
   app.use(compress, createRouteRouter(dependencies));

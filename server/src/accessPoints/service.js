@@ -18,13 +18,12 @@ export function createAccessPointService({ database }) {
   function getPage(cursor, limit) {
     const feed = repository.getFeedState();
     const afterRevision = cursor ? parseCursor(cursor, feed) : 0;
-    const changes = repository.listChanges(afterRevision, limit);
-    const lastRevision = changes.at(-1)?.revision ?? afterRevision;
+    const { items, deletedIds, lastRevision } = repository.getChanges(afterRevision, limit);
     const { totalCount, serviceRegion } = getSummary(feed.revision);
 
     return {
-      items: changes.filter((change) => !change.isDeleted).map(formatAccessPoint),
-      deletedIds: changes.filter((change) => change.isDeleted).map((change) => change.id),
+      items,
+      deletedIds,
       cursor: `${feed.epoch}.${lastRevision}`,
       hasMore: lastRevision < feed.revision,
       updatedAt: feed.updatedAt === null ? null : formatTimestamp(feed.updatedAt),
@@ -43,8 +42,4 @@ function parseCursor(cursor, feed) {
     throw new HttpError(410, "cursor_invalid", "cursor is not valid; start again without it.");
   }
   return Number(revision);
-}
-
-function formatAccessPoint({ id, name, lat, lng, addressText, likelihood, updatedAt }) {
-  return { id, name, lat, lng, addressText, likelihood, updatedAt: formatTimestamp(updatedAt) };
 }

@@ -1,27 +1,45 @@
+import { formatTimestampSql } from "../database/sqlFragments.js";
+
 const MAX_ROW_COUNT = 50;
 
+// Each query returns one JSON array, which is faster to parse than rows are to convert.
 export function createActivityRepository(database) {
   const selectDevices = database.prepare(`
-    SELECT devices.mac_address AS macAddress, first_seen_at AS firstSeenAt,
-      last_seen_at AS lastSeenAt, last_auth_at AS lastAuthAt, last_auth_result AS lastAuthResult,
-      total(bytes_down) AS bytesDown, total(bytes_up) AS bytesUp
-    FROM devices
-    LEFT JOIN daily_usage ON daily_usage.account_id = devices.account_id
-      AND daily_usage.mac_address = devices.mac_address AND date >= :startDate
-    WHERE devices.account_id = :accountId
-    GROUP BY devices.mac_address
-    ORDER BY last_seen_at DESC LIMIT ${MAX_ROW_COUNT}`);
-  const selectNetworkSessions = database.prepare(`
-    SELECT id, mac_address AS macAddress, started_at AS startedAt, last_event_at AS lastEventAt,
-      bytes_down AS bytesDown, bytes_up AS bytesUp, is_stopped AS isStopped
+    SELECT json_group_array(json_object(
+      'macAddress', mac_address,
+      'firstSeenAt', ${formatTimestampSql("first_seen_at")},
+      'lastSeenAt', ${formatTimestampSql("last_seen_at")},
+      'lastAuthAt', ${formatTimestampSql("last_auth_at")},
+      'lastAuthResult', last_auth_result,
+      'bytesDown', bytes_down,
+      'bytesUp', bytes_up
+    )) AS json
     FROM (
-      SELECT * FROM network_sessions WHERE account_id = ?
-      ORDER BY last_event_at DESC LIMIT ${MAX_ROW_COUNT}
-    )
-    ORDER BY started_at DESC`);
+      SELECT devices.*, total(bytes_down) AS bytes_down, total(bytes_up) AS bytes_up
+      FROM devices
+      LEFT JOIN daily_usage ON daily_usage.account_id = devices.account_id
+        AND daily_usage.mac_address = devices.mac_address AND date >= :startDate
+      WHERE devices.account_id = :accountId
+      GROUP BY devices.mac_address
+      ORDER BY last_seen_at DESC LIMIT ${MAX_ROW_COUNT}
+    )`);
+  const selectNetworkSessions = database.prepare(`
+    SELECT json_group_array(json_object(
+      'id', session_key || started_at,
+      'macAddress', nullif(mac_address, ''),
+      'startedAt', ${formatTimestampSql("started_at")},
+      'durationSeconds', (last_event_at - started_at) / 1000,
+      'bytesDown', bytes_down,
+      'bytesUp', bytes_up,
+      'isActive', iif(is_stopped OR last_event_at <= :activeSince, json('false'), json('true'))
+    )) AS json
+    FROM (
+      SELECT * FROM network_sessions WHERE account_id = :accountId
+      ORDER BY started_at DESC LIMIT ${MAX_ROW_COUNT}
+    )`);
 
   return {
-    listDevices: (accountId, startDate) => selectDevices.all({ accountId, startDate }),
-    listNetworkSessions: (accountId) => selectNetworkSessions.all(accountId),
+    listDevices: (criteria) => JSON.parse(selectDevices.get(criteria).json),
+    listNetworkSessions: (criteria) => JSON.parse(selectNetworkSessions.get(criteria).json),
   };
 }

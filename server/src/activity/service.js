@@ -1,4 +1,4 @@
-import { formatTimestamp, MINUTE_MS, SECOND_MS } from "../lib/time.js";
+import { MINUTE_MS } from "../lib/time.js";
 import { createCalendar } from "../usage/calendar.js";
 import { createActivityRepository } from "./repository.js";
 
@@ -13,33 +13,11 @@ export function createActivityService({ database, clock, config }) {
     getActivity(accountId) {
       const now = clock.now();
       const startDate = calendar.getDay(now).periodStarts.last30days.date;
+      const activeSince = now - ACTIVITY_TIMEOUT_MS;
       return {
-        devices: repository.listDevices(accountId, startDate).map(formatDevice),
-        networkSessions: repository
-          .listNetworkSessions(accountId)
-          .map((session) => formatNetworkSession(session, now)),
+        devices: repository.listDevices({ accountId, startDate }),
+        networkSessions: repository.listNetworkSessions({ accountId, activeSince }),
       };
     },
-  };
-}
-
-function formatDevice(device) {
-  return {
-    ...device,
-    firstSeenAt: formatTimestamp(device.firstSeenAt),
-    lastSeenAt: formatTimestamp(device.lastSeenAt),
-    lastAuthAt: formatTimestamp(device.lastAuthAt),
-  };
-}
-
-function formatNetworkSession(session, now) {
-  return {
-    id: String(session.id),
-    macAddress: session.macAddress || null,
-    startedAt: formatTimestamp(session.startedAt),
-    durationSeconds: Math.round((session.lastEventAt - session.startedAt) / SECOND_MS),
-    bytesDown: session.bytesDown,
-    bytesUp: session.bytesUp,
-    isActive: !session.isStopped && now - session.lastEventAt < ACTIVITY_TIMEOUT_MS,
   };
 }

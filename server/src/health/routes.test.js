@@ -9,7 +9,13 @@ describe("GET /health", () => {
     expect(await client.get("/health")).toMatchObject({ status: 200, body: { status: "ok" } });
   });
 
-  it("responds with 500 when it does not", async () => {
+  it("answers HEAD, which reachability checks use", async () => {
+    const { client } = await startTestServer();
+
+    expect((await client.head("/health")).status).toBe(200);
+  });
+
+  it("responds with 500 when the database does not answer", async () => {
     const { client, database } = await startTestServer();
     database.close();
 

@@ -36,6 +36,12 @@ describe("rate limits", () => {
     ]);
   });
 
+  it("exempt the health check", async () => {
+    const { client } = await startLimitedServer();
+
+    expect(await sendInParallel(3, () => client.get("/health"))).toEqual([200, 200, 200]);
+  });
+
   it("apply to a wrong RADIUS secret", async () => {
     const client = (await startLimitedServer()).createClient("incorrect");
 

@@ -1,5 +1,5 @@
 const SELECT_SESSION = `
-  SELECT id, bytes_down AS bytesDown, bytes_up AS bytesUp FROM network_sessions
+  SELECT started_at AS startedAt, bytes_down AS bytesDown, bytes_up AS bytesUp FROM network_sessions
   WHERE account_id = :accountId AND session_key = :sessionKey`;
 
 export function createAccountingRepository(database) {
@@ -7,22 +7,19 @@ export function createAccountingRepository(database) {
     .prepare("SELECT id FROM accounts WHERE radius_class = ?")
     .pluck();
   const selectIdByUsername = database.prepare("SELECT id FROM accounts WHERE username = ?").pluck();
-  // The condition on last_event_at only narrows the index range.
   const selectSessionByStart = database.prepare(`${SELECT_SESSION}
-    AND last_event_at >= :startedAt - :toleranceMs AND abs(started_at - :startedAt) <= :toleranceMs
+    AND started_at BETWEEN :startedAt - :toleranceMs AND :startedAt + :toleranceMs
     ORDER BY abs(started_at - :startedAt) LIMIT 1`);
   const selectSessionByEvent = database.prepare(`${SELECT_SESSION}
     ORDER BY :eventAt BETWEEN started_at AND last_event_at DESC, started_at DESC LIMIT 1`);
-  const insertSession = database.prepare(`
-    INSERT INTO network_sessions (account_id, session_key, mac_address, started_at, last_event_at,
+  const upsertSession = database.prepare(`
+    INSERT INTO network_sessions (account_id, started_at, session_key, mac_address, last_event_at,
       bytes_down, bytes_up, is_stopped)
-    VALUES (:accountId, :sessionKey, :macAddress, :startedAt, :eventAt,
-      :bytesDown, :bytesUp, :isStopped)`);
-  const updateSession = database.prepare(`
-    UPDATE network_sessions SET last_event_at = max(last_event_at, :eventAt),
+    VALUES (:accountId, :startedAt, :sessionKey, :macAddress, :eventAt,
+      :bytesDown, :bytesUp, :isStopped)
+    ON CONFLICT DO UPDATE SET last_event_at = max(last_event_at, :eventAt),
       bytes_down = max(bytes_down, :bytesDown), bytes_up = max(bytes_up, :bytesUp),
-      is_stopped = max(is_stopped, :isStopped)
-    WHERE id = ?`);
+      is_stopped = max(is_stopped, :isStopped)`);
   const upsertDailyUsage = database.prepare(`
     INSERT INTO daily_usage (account_id, date, mac_address, bytes_down, bytes_up)
     VALUES (:accountId, :date, :macAddress, :bytesDown, :bytesUp)
@@ -34,8 +31,7 @@ export function createAccountingRepository(database) {
     findSessionByStartTime: (criteria) => selectSessionByStart.get(criteria),
     /** Returns the session that was running at `eventAt`, otherwise the newest. */
     findSessionByEventTime: (criteria) => selectSessionByEvent.get(criteria),
-    insertSession: (values) => insertSession.run(values),
-    updateSession: (sessionId, values) => updateSession.run(sessionId, values),
+    upsertSession: (values) => upsertSession.run(values),
     addDailyUsage: (usage) => upsertDailyUsage.run(usage),
   };
 }

@@ -43,10 +43,9 @@ export function createAccountingService({ database, commit, clock, config }) {
     const session = findSession(accountId, event);
     addUsageIncrease(accountId, event, session);
 
-    const startedAt = event.startedAt ?? event.eventAt;
+    const startedAt = session?.startedAt ?? event.startedAt ?? event.eventAt;
     const values = { ...event, accountId, startedAt, isStopped: Number(event.isStop) };
-    if (session) repository.updateSession(session.id, values);
-    else repository.insertSession(values);
+    repository.upsertSession(values);
     if (event.macAddress) devices.markSeen(values);
   }
 

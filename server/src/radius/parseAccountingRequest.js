@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import { normalizeUsername, parseMacAddress } from "../lib/identifiers.js";
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "../lib/time.js";
 
@@ -25,7 +27,10 @@ export function parseAccountingRequest(request, arrivedAt) {
   return {
     radiusClasses: request.class?.toLowerCase().match(/(?<=0x)[\da-f]+/g) ?? [],
     username: normalizeUsername(decodeHex(request.usernameHex)),
-    sessionKey: [nas, device, request.sessionIdHex].join("/"),
+    sessionKey: hash("sha256", `${nas}/${device}/${request.sessionIdHex}`, "base64url").slice(
+      0,
+      12,
+    ),
     macAddress: macAddress ?? "",
     eventAt,
     startedAt: sessionSeconds === null ? null : eventAt - sessionSeconds * SECOND_MS,
