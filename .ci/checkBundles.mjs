@@ -40,6 +40,7 @@ function checkBundle(platform, { bundle, assets }) {
   );
 }
 
+// Metro caches inlined variables under TMPDIR, where a later export would reuse this example URL.
 runExpo(
   [
     "expo",
@@ -52,7 +53,7 @@ runExpo(
     "--output-dir",
     outputDirectory,
   ],
-  { env: { EXPO_PUBLIC_API_URL: "https://wifi.example.com" } },
+  { env: { EXPO_PUBLIC_API_URL: "https://wifi.example.com", TMPDIR: createTemporaryDirectory() } },
 );
 
 const { fileMetadata } = JSON.parse(readOutputFile("metadata.json"));
