@@ -5,14 +5,7 @@ import { RuntimeContext } from "~/hooks/runtime";
 import { persistQueryCache } from "~/storage/persistQueryCache";
 
 import { createRuntime } from "./createRuntime";
-
-const LAUNCH_STORE_NAMES = [
-  "session",
-  "deviceSetup",
-  "contactQueue",
-  "passwordLock",
-  "savedHotspots",
-];
+import { restoreStores } from "./restoreStores";
 
 /** Renders `children` once the stored state is restored. It never waits for the network. */
 export function RuntimeProvider({ services, children }) {
@@ -21,9 +14,10 @@ export function RuntimeProvider({ services, children }) {
 
   useEffect(() => {
     const queryCache = persistQueryCache(runtime.queryClient, runtime.services.keyValueStorage);
-    const rehydrations = LAUNCH_STORE_NAMES.map((name) => runtime.stores[name].persist.rehydrate());
     // A value that cannot be restored leaves its initial state, and the app still starts.
-    Promise.allSettled([queryCache.restored, ...rehydrations]).then(() => setIsRestored(true));
+    Promise.allSettled([queryCache.restored, restoreStores(runtime.stores)]).then(() =>
+      setIsRestored(true),
+    );
     return queryCache.unsubscribe;
   }, [runtime]);
 

@@ -30,6 +30,12 @@ async function openFromAccount(linkName) {
   await openAccountLink(linkName);
 }
 
+async function openCredentialsStep() {
+  await launchWizard();
+  await pressButton("Continue");
+  await pressButton("Continue");
+}
+
 const SCREENS = [
   ["Welcome", launchApp, "Need a hand?"],
   ["Sign-in", () => openFromWelcome("Sign in"), "Welcome back"],
@@ -37,6 +43,7 @@ const SCREENS = [
   ["FAQ", () => openFromWelcome("FAQ"), "What is Veranda?"],
   ["Contact", () => openFromWelcome("Contact us"), "Suggestion"],
   ["wizard step 1", launchWizard, "Step 1 of 4"],
+  ["wizard step 3", openCredentialsStep, "Step 3 of 4"],
   ["wizard step 4", () => launchWizard().then(continueToInstallStep), "Step 4 of 4"],
   [
     "Setup Complete",
@@ -65,12 +72,24 @@ function findUnlabelledControls() {
   ].map(({ type, props }) => props.testID ?? type);
 }
 
-it.each(SCREENS)(
-  "gives every control on %s a role and a label",
-  async (_screenName, openScreen, expectedText) => {
+// A browser renders such a string, and a phone does not.
+function findStringsOutsideText() {
+  return findHostElements(({ type }) => type !== "Text")
+    .flatMap((element) => element.children)
+    .filter((child) => typeof child === "string");
+}
+
+describe.each(SCREENS)("%s", (_screenName, openScreen, expectedText) => {
+  beforeEach(async () => {
     await openScreen();
     await screen.findByText(expectedText);
+  });
 
+  it("gives every control a role and a label", () => {
     expect(findUnlabelledControls()).toEqual([]);
-  },
-);
+  });
+
+  it("renders strings only inside Text", () => {
+    expect(findStringsOutsideText()).toEqual([]);
+  });
+});

@@ -145,6 +145,19 @@ describe("a second account on the device", () => {
   });
 });
 
+it("keeps the setup of a session that outlived a reinstallation of the app", async () => {
+  const app = await launchSignedInApp();
+  await app.relaunch({ keyValueEntries: {} });
+  await pressButton("Set up");
+  await pressButton("Continue");
+  await pressButton("Not now");
+  await signOut();
+
+  await signIn(app.customer);
+
+  expect(await screen.findByText("Step 2 of 4")).toBeOnTheScreen();
+});
+
 it("never stores the password or the profile link", async () => {
   const app = await launchWizard({ customer: { password: "unique-secret-42" } });
   const storedValues = jest.spyOn(app.services.keyValueStorage, "setItem");

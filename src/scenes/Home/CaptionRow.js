@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { Text } from "~/components/Text";
 import { defineStyles } from "~/theme";
 
-/** Two captions at the opposite ends of a chart or bar. */
-export function CaptionRow({ start, end }) {
+/** Captions at the two ends of a chart or bar, and optionally an emphasised one between them. */
+export function CaptionRow({ start, center, end }) {
   const styles = useStyles();
 
   return (
@@ -12,6 +12,11 @@ export function CaptionRow({ start, end }) {
       <Text variant="caption" color="onSurfaceVariant">
         {start}
       </Text>
+      {center && (
+        <Text variant="caption" weight="bold">
+          {center}
+        </Text>
+      )}
       <Text variant="caption" color="onSurfaceVariant">
         {end}
       </Text>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
   createMobileCustomerOptions,
@@ -103,6 +103,16 @@ describe("hotspot card", () => {
         name: /Used on 1 of 30 days\. The highest was 1\.4 GB on/,
       }),
     ).toBeOnTheScreen();
+  });
+
+  it("shows the amount of a touched day", async () => {
+    await launchSignedInApp({ customer: CUSTOMER_WITH_USAGE });
+    const bars = await screen.findByTestId("home-chart-bars");
+    fireEvent(bars, "layout", { nativeEvent: { layout: { width: 300 } } });
+
+    fireEvent(bars, "responderStart", { nativeEvent: { locationX: 295 } });
+
+    expect(screen.getByText(/^\d+ \w+ · 1\.4 GB$/)).toBeOnTheScreen();
   });
 
   it("recovers from an error without cache on Try again", async () => {

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,7 +13,7 @@ const CHART_HEIGHT = 60;
 const MIN_BAR_HEIGHT = 3;
 
 /**
- * One bar per day. Days before `monthStart` are muted.
+ * One bar per day. Days before `monthStart` are muted. Touching a bar shows its date and amount.
  *
  * @param {{ usage: import("~/network/api").Schemas["HotspotUsage"], monthStart: string, now: number }} props
  */
@@ -20,6 +21,9 @@ export function UsageChart({ usage, monthStart, now }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const days = listDailyTotals(usage);
+  const [chartWidth, setChartWidth] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(null);
+  const selectedDay = days[selectedIndex];
   const peakDay = days.reduce((peak, day) => (day.totalBytes > peak.totalBytes ? day : peak));
 
   const textEquivalent = t("home.hotspot.chartLabel", {
@@ -31,6 +35,10 @@ export function UsageChart({ usage, monthStart, now }) {
     peakDate: formatShortDate(peakDay.date),
   });
 
+  function selectTouchedDay({ nativeEvent }) {
+    setSelectedIndex(Math.floor((nativeEvent.locationX / chartWidth) * days.length));
+  }
+
   function getBarStyle({ date, totalBytes }) {
     if (totalBytes === 0) return styles.emptyBar;
     const height = Math.max(MIN_BAR_HEIGHT, (CHART_HEIGHT * totalBytes) / peakDay.totalBytes);
@@ -39,13 +47,31 @@ export function UsageChart({ usage, monthStart, now }) {
 
   return (
     <View accessible accessibilityRole="image" accessibilityLabel={textEquivalent}>
-      <View style={styles.bars}>
+      <View
+        testID="home-chart-bars"
+        onLayout={({ nativeEvent }) => setChartWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderStart={selectTouchedDay}
+        onResponderMove={selectTouchedDay}
+        onResponderTerminate={() => setSelectedIndex(null)}
+        style={styles.bars}
+      >
         {days.map((day) => (
-          <View key={day.date} style={[styles.bar, getBarStyle(day)]} />
+          <View
+            key={day.date}
+            style={[styles.bar, getBarStyle(day), day === selectedDay && styles.selectedBar]}
+          />
         ))}
       </View>
       <CaptionRow
         start={formatShortDate(usage.periodStart)}
+        center={
+          selectedDay &&
+          t("home.hotspot.dayAmount", {
+            date: formatShortDate(selectedDay.date),
+            amount: formatBytes(selectedDay.totalBytes),
+          })
+        }
         end={formatDay(usage.periodEnd, now)}
       />
     </View>
@@ -60,9 +86,12 @@ const useStyles = defineStyles(({ colors }) => ({
     height: CHART_HEIGHT,
     marginTop: 12,
     marginBottom: 3,
+    // Keeps `locationX` relative to the chart, not to the touched bar.
+    pointerEvents: "box-only",
   },
   bar: { width: "2.1%", borderRadius: 6 },
   emptyBar: { height: MIN_BAR_HEIGHT, backgroundColor: colors.outlineVariant },
   earlierBar: { backgroundColor: colors.primaryMuted },
+  selectedBar: { backgroundColor: colors.onSurface },
   monthBar: { backgroundColor: colors.primary },
 }));

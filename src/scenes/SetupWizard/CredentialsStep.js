@@ -37,7 +37,7 @@ export function CredentialsStep({ wizard }) {
           returnKeyType="go"
           onSubmitEditing={request.submitForm}
         />
-      </Card>{" "}
+      </Card>
     </ProfileRequestScreen>
   );
 }
