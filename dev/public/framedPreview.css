@@ -19,9 +19,11 @@
 }
 
 .framed-preview iframe {
+  position: sticky;
+  top: 0;
   flex: none;
   width: 390px;
-  height: 844px;
+  height: clamp(568px, 100vh - 48px, 844px);
   border: 0;
   border-radius: 36px;
   box-shadow:
