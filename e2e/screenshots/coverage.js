@@ -35,11 +35,11 @@ async function requestRoute(app, options, expectedText) {
 
 defineScreenshots("coverage", {
   pins: (app) => openCoverage(app),
-  clusters(app) {
+  async clusters(app) {
     const serviceRegion = { south: 56, west: 11.5, north: 59.6, east: 18 };
     const page = buildFeedPage({ items: generateAccessPoints(130_000), serviceRegion });
-    app.page.route("**/access-points", (route) => route.fulfill({ json: page }));
-    return openCoverage(app, NO_PERMISSION);
+    await app.page.route("**/access-points", (route) => route.fulfill({ json: page }));
+    await openCoverage(app, NO_PERMISSION);
   },
   async "no-permission"(app) {
     await openCoverage(app, NO_PERMISSION);

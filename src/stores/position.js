@@ -15,6 +15,9 @@ export function createPositionStore({ location, keyValueStorage }) {
     () => ({ position: null }),
   );
 
+  // The stored position is only a fallback, so a failed write needs no handling.
+  const storePosition = (position) => persistedStore.setState({ position }).catch(() => {});
+
   async function readStoredPosition() {
     await persistedStore.persist.rehydrate();
     return persistedStore.getState().position;
@@ -38,7 +41,7 @@ export function createPositionStore({ location, keyValueStorage }) {
       const currentPosition = isPermitted ? await location.getCurrentPosition() : null;
       const position = isPermitted ? (currentPosition ?? get().position) : null;
       set({ position, hasSettled: true });
-      persistedStore.setState({ position });
+      storePosition(position);
       return currentPosition;
     },
 
@@ -50,7 +53,7 @@ export function createPositionStore({ location, keyValueStorage }) {
       const unsubscribe = location.watchPosition((position) => set({ position, isTracking: true }));
       return () => {
         unsubscribe();
-        if (get().isTracking) persistedStore.setState({ position: get().position });
+        if (get().isTracking) storePosition(get().position);
         set({ isTracking: false });
       };
     },

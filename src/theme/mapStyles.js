@@ -35,9 +35,9 @@ export const LIGHT_MAP_STYLE = createMapStyle({
 });
 
 export const DARK_MAP_STYLE = createMapStyle({
-  land: "#101c29",
+  land: "#0d1722",
   building: "#1f3042",
-  road: "#2a3d52",
+  road: "#233448",
   park: "#12332d",
   water: "#0b2f50",
   label: "#9db0c7",

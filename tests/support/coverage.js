@@ -9,7 +9,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...require("@gorhom/bottom-sheet/mock"),
 }));
 
-/** North of the simulated device's default position, in order of distance. */
+const USER_POSITION = { lat: 57.7046, lng: 11.969 };
+
+/** North of USER_POSITION, in order of distance. */
 export const NEARBY_ACCESS_POINTS = [
   { id: "library", name: "Central Library", addressText: "12 Market Street", lat: 57.7057 },
   {
@@ -38,6 +40,7 @@ export async function openCoverage(options) {
   const app = await launchSignedInApp({
     faults: [buildFeedFault({ items: NEARBY_ACCESS_POINTS })],
     ...options,
+    deviceState: { position: USER_POSITION, ...options?.deviceState },
   });
   await openTab("Coverage");
   return app;

@@ -13,6 +13,10 @@ import { useBackAction } from "./useBackAction";
 import { useMapStatus } from "./useMapStatus";
 import { useSelection } from "./useSelection";
 
+const MAX_SHEET_HEIGHT_RATIO = 0.68;
+// With less of the map left above the sheet, the search field would cover the selected pin.
+const MIN_MAP_HEIGHT_FOR_SEARCH = 220;
+
 const EmptyFallback = () => null;
 
 /** Layers the search panel and the sheet over the map, which stays mounted under the list. */
@@ -23,11 +27,15 @@ export function HotspotBrowser({ index, position, hasDistances, routeParams }) {
   const selection = useSelection(index, routeParams);
   const [isListPreferred, setIsListPreferred] = useState(false);
   const [sceneHeight, setSceneHeight] = useState(useWindowDimensions().height);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [sheetContentHeight, setSheetContentHeight] = useState(0);
 
+  const maxSheetHeight = Math.round(sceneHeight * MAX_SHEET_HEIGHT_RATIO);
+  const sheetHeight = selection.isOpen ? Math.min(sheetContentHeight, maxSheetHeight) : 0;
+  const isMapShort = selection.isOpen && sceneHeight - sheetHeight < MIN_MAP_HEIGHT_FOR_SEARCH;
   const hasRoute = Boolean(selection.routing.route);
   const isListMode = !mapStatus.isAvailable || (isListPreferred && !hasRoute);
   const isMapCovered = isListMode || (search.query !== "" && !selection.isOpen);
+  const hasSearchPanel = isListMode || (!hasRoute && !isMapShort);
 
   function getBackAction() {
     if (selection.isOpen) return selection.closeTopLevel;
@@ -37,8 +45,8 @@ export function HotspotBrowser({ index, position, hasDistances, routeParams }) {
   useBackAction(getBackAction());
 
   function toggleList() {
-    if (!isListPreferred) selection.closeSheet();
-    else search.setQuery("");
+    if (isListPreferred) search.setQuery("");
+    else selection.closeSheet();
     setIsListPreferred(!isListPreferred);
   }
 
@@ -54,14 +62,15 @@ export function HotspotBrowser({ index, position, hasDistances, routeParams }) {
             position={position}
             search={search}
             selection={selection}
-            sheetHeight={selection.isOpen ? sheetHeight : 0}
+            sheetHeight={sheetHeight}
+            hasSearchPanel={hasSearchPanel}
             isCovered={isMapCovered}
             onLoad={mapStatus.markLoaded}
           />
         </ErrorBoundary>
       )}
       {!isListMode && <MapStatusBar />}
-      {(isListMode || !hasRoute) && (
+      {hasSearchPanel && (
         <SearchPanel
           index={index}
           position={position}
@@ -78,8 +87,9 @@ export function HotspotBrowser({ index, position, hasDistances, routeParams }) {
         <SelectionSheet
           selection={selection}
           origin={hasDistances ? position : null}
-          sceneHeight={sceneHeight}
-          onHeightChange={setSheetHeight}
+          maxHeight={maxSheetHeight}
+          hasBackdrop={isListMode}
+          onHeightChange={setSheetContentHeight}
         />
       )}
     </View>

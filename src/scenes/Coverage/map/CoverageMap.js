@@ -21,6 +21,7 @@ export function CoverageMap({
   search,
   selection,
   sheetHeight,
+  hasSearchPanel,
   isCovered,
   onLoad,
 }) {
@@ -50,19 +51,28 @@ export function CoverageMap({
     [accessPoint, route],
   );
 
+  function handleMapPress() {
+    // An accidental touch while walking must not discard the route.
+    if (route) return;
+    replaceSelection({});
+    search.setQuery("");
+  }
+
   return (
     <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
       <MapView
         {...markerProps}
         targetRegion={targetRegion}
         isAnimated={!isMotionReduced}
-        padding={{ top: insets.top + (route ? 0 : SEARCH_FIELD_CLEARANCE), bottom: sheetHeight }}
+        padding={{
+          top: insets.top + (hasSearchPanel ? SEARCH_FIELD_CLEARANCE : 0),
+          bottom: sheetHeight,
+        }}
         mapStyle={dark ? DARK_MAP_STYLE : LIGHT_MAP_STYLE}
         userPosition={position}
         onLoad={onLoad}
         onRegionChange={setRegion}
-        // A stray touch while walking must not discard the route.
-        onPress={() => route || replaceSelection({})}
+        onPress={handleMapPress}
       >
         {overlay}
       </MapView>

@@ -6,8 +6,9 @@ import { IconButton } from "~/components/IconButton";
 import { Notice } from "~/components/Notice";
 import { useStores } from "~/hooks/runtime";
 import { useDeviceStatus } from "~/hooks/storeState";
-import { CONTENT_COLUMN, defineStyles, RADII, SHADOWS, useTheme } from "~/theme";
+import { CONTENT_COLUMN, defineStyles, RADII, useTheme } from "~/theme";
 
+import { getFloatingStyle } from "../getFloatingStyle";
 import { LocationNotice } from "../LocationNotice";
 
 /** The "locate me" button. Without access it explains the remedy, and continues once that is done. */
@@ -66,7 +67,7 @@ export function LocateControl({ bottomOffset, onLocated }) {
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+const useStyles = defineStyles(({ colors, dark }) => ({
   container: {
     position: "absolute",
     left: 0,
@@ -76,7 +77,7 @@ const useStyles = defineStyles(({ colors }) => ({
     padding: 16,
     pointerEvents: "box-none",
   },
-  notice: { ...CONTENT_COLUMN, alignSelf: "flex-end", boxShadow: SHADOWS.floating },
+  notice: { ...CONTENT_COLUMN, alignSelf: "flex-end", ...getFloatingStyle({ dark }) },
   button: {
     alignItems: "center",
     justifyContent: "center",
@@ -84,6 +85,6 @@ const useStyles = defineStyles(({ colors }) => ({
     height: 52,
     backgroundColor: colors.surface,
     borderRadius: RADII.notice,
-    boxShadow: SHADOWS.floating,
+    ...getFloatingStyle({ dark }),
   },
 }));

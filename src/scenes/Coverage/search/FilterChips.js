@@ -5,7 +5,7 @@ import { Icon } from "~/components/Icon";
 import { Text } from "~/components/Text";
 import { defineStyles, MIN_TOUCH_SIZE, RADII, SHADOWS } from "~/theme";
 
-function FilterChip({ icon, label, isChecked, onChange }) {
+function FilterChip({ icon, label, isChecked, onChange, style }) {
   const styles = useStyles();
   const color = isChecked ? "onPrimary" : "onSurface";
 
@@ -17,7 +17,7 @@ function FilterChip({ icon, label, isChecked, onChange }) {
       onPress={() => onChange(!isChecked)}
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
     >
-      <View style={[styles.chip, isChecked && styles.checkedChip]}>
+      <View style={[styles.chip, isChecked && styles.checkedChip, style]}>
         <Icon name={isChecked ? "check" : icon} size={17} color={color} />
         <Text variant="label" color={color}>
           {label}
@@ -27,7 +27,7 @@ function FilterChip({ icon, label, isChecked, onChange }) {
   );
 }
 
-export function FilterChips({ search }) {
+export function FilterChips({ search, chipStyle }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -38,12 +38,14 @@ export function FilterChips({ search }) {
         label={t("coverage.likelihood.high")}
         isChecked={search.isHighOnly}
         onChange={search.setIsHighOnly}
+        style={chipStyle}
       />
       <FilterChip
         icon="star-outline"
         label={t("coverage.search.saved")}
         isChecked={search.isSavedOnly}
         onChange={search.setIsSavedOnly}
+        style={chipStyle}
       />
     </View>
   );

@@ -6,8 +6,9 @@ import { Notice } from "~/components/Notice";
 import { CacheBadge } from "~/containers/CacheBadge";
 import { useStores } from "~/hooks/runtime";
 import { useIsOnline } from "~/hooks/storeState";
-import { defineStyles, RADII, SHADOWS } from "~/theme";
+import { defineStyles, RADII } from "~/theme";
 
+import { getFloatingStyle } from "../getFloatingStyle";
 import { LocationNotice } from "../LocationNotice";
 import { describeNoResults } from "./describeNoResults";
 
@@ -42,7 +43,7 @@ export function SearchNotices({ search, mapStatus, hasPosition, isListMode, hasL
   );
 }
 
-const useStyles = defineStyles(() => ({
+const useStyles = defineStyles(({ dark }) => ({
   badge: { alignSelf: "center", borderRadius: RADII.pill },
-  floating: { boxShadow: SHADOWS.floating },
+  floating: getFloatingStyle({ dark }),
 }));

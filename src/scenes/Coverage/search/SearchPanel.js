@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Header } from "~/components/Header";
 import { IconButton } from "~/components/IconButton";
 import { SearchField } from "~/components/SearchField";
-import { CONTENT_COLUMN, defineStyles, SHADOWS } from "~/theme";
+import { CONTENT_COLUMN, defineStyles } from "~/theme";
 
+import { getFloatingStyle } from "../getFloatingStyle";
 import { FilterChips } from "./FilterChips";
 import { HotspotList } from "./HotspotList";
 import { SearchNotices } from "./SearchNotices";
@@ -32,7 +33,7 @@ export function SearchPanel({
 
   const filtersAndNotices = (
     <View style={styles.filtersAndNotices}>
-      <FilterChips search={search} />
+      <FilterChips search={search} chipStyle={!hasList && styles.floating} />
       <SearchNotices
         search={search}
         mapStatus={mapStatus}
@@ -52,7 +53,7 @@ export function SearchPanel({
           value={search.query}
           onChangeText={search.setQuery}
           onFocus={selection.closeSheet}
-          style={[styles.field, !hasList && styles.floatingField]}
+          style={[styles.field, !hasList && styles.floating]}
           trailing={
             mapStatus.isAvailable && (
               <IconButton
@@ -80,12 +81,12 @@ export function SearchPanel({
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+const useStyles = defineStyles(({ colors, dark }) => ({
   panel: { position: "absolute", inset: 0 },
   opaquePanel: { backgroundColor: colors.background },
   transparentPanel: { pointerEvents: "box-none" },
   column: { ...CONTENT_COLUMN, paddingHorizontal: 16, pointerEvents: "box-none" },
   field: { marginBottom: 4 },
-  floatingField: { boxShadow: SHADOWS.floating },
+  floating: getFloatingStyle({ dark }),
   filtersAndNotices: { gap: 12, marginBottom: 12, pointerEvents: "box-none" },
 }));

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { getDistance } from "geolib";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useToast } from "react-native-toast-notifications";
 import { useStore } from "zustand";
 
 import { Button } from "~/components/Button";
@@ -17,6 +18,7 @@ import { SheetHeader } from "./SheetHeader";
 
 function SaveButton({ accessPointId }) {
   const { t } = useTranslation();
+  const toast = useToast();
   const { savedIds, toggleSaved } = useStore(useStores().savedHotspots);
   const isSaved = savedIds.includes(accessPointId);
 
@@ -25,7 +27,9 @@ function SaveButton({ accessPointId }) {
       icon={isSaved ? "star" : "star-outline"}
       color={isSaved ? "primary" : "onSurfaceVariant"}
       label={t(isSaved ? "coverage.detail.unsave" : "coverage.detail.save")}
-      onPress={() => toggleSaved(accessPointId)}
+      onPress={() =>
+        toggleSaved(accessPointId).catch(() => toast.show(t("coverage.detail.saveFailed")))
+      }
     />
   );
 }

@@ -1,16 +1,16 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
 import Animated, { SlideOutDown } from "react-native-reanimated";
 
-import { CONTENT_COLUMN, defineStyles, RADII, SHADOWS } from "~/theme";
+import { CONTENT_COLUMN, defineStyles, RADII } from "~/theme";
 
+import { getFloatingStyle } from "../getFloatingStyle";
 import { AccessPointDetail } from "./AccessPointDetail";
 import { GroupMembers } from "./GroupMembers";
 import { RouteDetail } from "./RouteDetail";
 
 const HANDLE_HEIGHT = 18;
-// The rest of the scene stays free for the map.
-const MAX_HEIGHT_RATIO = 0.68;
 
 // The library's handle and background are screen-reader stops that do nothing.
 function SheetHandle() {
@@ -27,51 +27,63 @@ function SheetContent({ selection, origin }) {
   return <GroupMembers selection={selection} />;
 }
 
-export function SelectionSheet({ selection, origin, sceneHeight, onHeightChange }) {
+/** `onHeightChange` receives the height that the content needs, which can exceed `maxHeight`. */
+export function SelectionSheet({ selection, origin, maxHeight, hasBackdrop, onHeightChange }) {
+  const { t } = useTranslation();
   const styles = useStyles();
-  const maxHeight = Math.round(sceneHeight * MAX_HEIGHT_RATIO);
 
   function handleContentLayout({ nativeEvent }) {
-    onHeightChange(Math.min(maxHeight, HANDLE_HEIGHT + nativeEvent.layout.height));
+    onHeightChange(HANDLE_HEIGHT + nativeEvent.layout.height);
   }
 
   return (
-    <Animated.View exiting={SlideOutDown} style={styles.overlay}>
-      <View style={styles.column}>
-        <BottomSheet
-          accessible={false}
-          accessibilityLabel={null}
-          accessibilityRole="none"
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          enablePanDownToClose
-          maxDynamicContentSize={maxHeight}
-          onClose={selection.closeSheet}
-        >
-          <BottomSheetScrollView>
-            <View
-              testID="coverage-sheet"
-              onAccessibilityEscape={selection.closeTopLevel}
-              onLayout={handleContentLayout}
-              style={styles.content}
-            >
-              <SheetContent selection={selection} origin={origin} />
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </Animated.View>
+    <>
+      {hasBackdrop && (
+        <Pressable
+          accessibilityRole="button"
+          accessibilityLabel={t("coverage.detail.dismiss")}
+          onPress={selection.closeSheet}
+          style={styles.backdrop}
+        />
+      )}
+      <Animated.View exiting={SlideOutDown} style={styles.overlay}>
+        <View style={styles.column}>
+          <BottomSheet
+            accessible={false}
+            accessibilityLabel={null}
+            accessibilityRole="none"
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            enablePanDownToClose
+            maxDynamicContentSize={maxHeight}
+            onClose={selection.closeSheet}
+          >
+            <BottomSheetScrollView>
+              <View
+                testID="coverage-sheet"
+                onAccessibilityEscape={selection.closeTopLevel}
+                onLayout={handleContentLayout}
+                style={styles.content}
+              >
+                <SheetContent selection={selection} origin={origin} />
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </Animated.View>
+    </>
   );
 }
 
-const useStyles = defineStyles(({ colors }) => ({
+const useStyles = defineStyles(({ colors, dark }) => ({
+  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
   overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   column: { ...CONTENT_COLUMN, flex: 1, pointerEvents: "box-none" },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
-    boxShadow: SHADOWS.floating,
+    ...getFloatingStyle({ dark }),
     pointerEvents: "none",
   },
   handle: {

@@ -10,7 +10,7 @@ it.each([
   [{ streetName: null }, "Turn left"],
   [{ streetName: null, wayKind: "path" }, "Turn left along the path"],
   [{ maneuver: "slight_right", wayKind: "steps" }, "Bear right and take the steps"],
-  [{ maneuver: "straight", wayKind: "crossing" }, "Continue straight and cross the street"],
+  [{ maneuver: "straight", wayKind: "crossing" }, "Continue and cross the street"],
   [{ maneuver: "arrive" }, "Arrive at Central Library"],
 ])("words %j as %j", (fields, expectedInstruction) => {
   expect(describeStep({ ...STEP, ...fields }, "Central Library").instruction).toBe(
