@@ -47,16 +47,10 @@ export async function seedCustomers(context) {
 
 /** Loads the FAQ and the access points through the operator's importers. */
 export async function seedContent({ database, dataDirectory, accessPoints }) {
+  const fieldNames = ["id", "name", "lat", "lng", "addressText", "likelihood"];
   const rows = [
     ["id", "name", "lat", "lng", "address", "likelihood"],
-    ...accessPoints.map(({ id, name, lat, lng, addressText, likelihood }) => [
-      id,
-      name,
-      lat,
-      lng,
-      addressText,
-      likelihood,
-    ]),
+    ...accessPoints.map((accessPoint) => fieldNames.map((name) => accessPoint[name])),
   ];
   const accessPointsPath = path.join(dataDirectory, "access-points.tsv");
   await writeFile(accessPointsPath, rows.map((row) => row.join("\t")).join("\n"));
