@@ -9,6 +9,9 @@ import { formatCounts } from "./formatCounts.js";
 import { getRequiredVariable, resolveInputFile } from "./inputs.js";
 import { withProgressBar } from "./withProgressBar.js";
 
+// Holds one index of a million rows, which validation probes in random order.
+const CACHE_KIBIBYTES = 48 * 1024;
+
 /** @param {import("../imports/staging.js").ImportSummary} summary */
 function printSummary(summary, { dryRun }) {
   const counts = formatCounts({
@@ -25,6 +28,9 @@ async function runImport(commandName, importFile, filePath, options) {
   const databasePath = getRequiredVariable("DATABASE_PATH");
   const database = await openDatabase(databasePath);
   try {
+    for (const schema of ["main", "temp"]) {
+      database.pragma(`${schema}.cache_size = -${CACHE_KIBIBYTES}`);
+    }
     const releaseLock = acquireImportLock(databasePath, commandName);
     const summary = await withProgressBar((onProgress) =>
       importFile(database, filePath, { ...options, onProgress }),

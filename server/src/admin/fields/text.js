@@ -14,7 +14,7 @@ function validateText(text, maxLength) {
 
 /** Returns single-line text: each run of whitespace becomes one space. */
 export function parseText(text, maxLength) {
-  return validateText(text.normalize("NFC").replace(/\s+/g, " "), maxLength);
+  return validateText(text.normalize("NFC").replace(/\s{2,}|[^\S ]/g, " "), maxLength);
 }
 
 /** Returns text with its line breaks; each other run of whitespace becomes one space. */

@@ -1,43 +1,44 @@
 import { setTimeout as delay } from "node:timers/promises";
 
-const ROWS_PER_RANGE = 250;
+const ROWS_PER_SLICE = 500;
 const TRANSACTION_BUDGET_MS = 40;
-// A server that waits for the write lock polls at least every 25 ms during its first 128 ms.
-const PAUSE_MS = 25;
+// SQLite's busy handler polls at least every 25 ms during its first 128 ms, and slower after that.
+const MIN_PAUSE_MS = 25;
+
+/** The SQL condition that restricts a statement to the current slice of staged rows. */
+export const IS_IN_SLICE = "line IN (SELECT value FROM json_each(:lines))";
 
 /**
- * Runs `statements` for consecutive ranges of staged rows, bound as :firstLine and :lastLine.
- * Transactions are short and have pauses between them, because a server that waits for SQLite's
- * write lock blocks its event loop.
+ * Runs `statements` for each slice of the staged rows. Transactions are short and have pauses
+ * between them, because the server's writes wait for the same lock.
  * @param {import("better-sqlite3").Database} database
- * @param {string[]} statements SQL; :now is the import's time.
- * @param {import("./staging.js").ImportOptions["onProgress"]} [onProgress]
+ * @param {string[]} statements SQL that uses IS_IN_SLICE; :now is the import's time.
+ * @param {object} options
+ * @param {string} [options.orderBy] SQL for the order in which rows are written.
+ * @param {import("./staging.js").ImportOptions["onProgress"]} [options.onProgress]
  */
-export async function commitInBatches(database, statements, onProgress) {
+export async function commitInBatches(database, statements, { orderBy = "line", onProgress }) {
   const preparedStatements = statements.map((sql) => database.prepare(sql));
-  const ranges = listRanges(database);
+  const lines = database.prepare(`SELECT line FROM staged ORDER BY ${orderBy}`).pluck().all();
   const now = Date.now();
-  let rangeIndex = 0;
+  let writtenCount = 0;
 
   const writeBatch = database.transaction(() => {
     const deadline = performance.now() + TRANSACTION_BUDGET_MS;
     do {
-      for (const statement of preparedStatements) statement.run({ ...ranges[rangeIndex], now });
-      rangeIndex += 1;
-    } while (rangeIndex < ranges.length && performance.now() < deadline);
+      const slice = lines.slice(writtenCount, writtenCount + ROWS_PER_SLICE);
+      const parameters = { lines: JSON.stringify(slice), now };
+      for (const statement of preparedStatements) statement.run(parameters);
+      writtenCount += slice.length;
+    } while (writtenCount < lines.length && performance.now() < deadline);
   });
 
-  while (rangeIndex < ranges.length) {
-    if (rangeIndex > 0) await delay(PAUSE_MS);
+  while (writtenCount < lines.length) {
+    const startTime = performance.now();
     writeBatch.immediate();
-    onProgress?.("Writing", rangeIndex / ranges.length);
+    // On a slow disk the pause grows with the commit, so that the server keeps its share of time.
+    const pauseMs = Math.max(MIN_PAUSE_MS, (performance.now() - startTime) / 2);
+    onProgress?.("Writing", writtenCount / lines.length);
+    if (writtenCount < lines.length) await delay(pauseMs);
   }
-}
-
-function listRanges(database) {
-  const lines = database.prepare("SELECT line FROM staged ORDER BY line").pluck().all();
-  return Array.from({ length: Math.ceil(lines.length / ROWS_PER_RANGE) }, (_, index) => ({
-    firstLine: lines[index * ROWS_PER_RANGE],
-    lastLine: lines[(index + 1) * ROWS_PER_RANGE - 1] ?? lines.at(-1),
-  }));
 }

@@ -1,6 +1,11 @@
 import fc from "fast-check";
 import { beforeEach, describe, expect, it } from "vitest";
-import { openTestDatabase, selectRows, writeInputFile } from "../../../test/admin/fixtures.js";
+import {
+  generateLines,
+  openTestDatabase,
+  selectRows,
+  writeInputFile,
+} from "../../../test/admin/fixtures.js";
 import { InvalidFileError } from "../csv/validationErrors.js";
 import { importCustomers } from "./importCustomers.js";
 
@@ -81,6 +86,17 @@ describe("customer keys", () => {
       ["222"],
       ["111"],
     ]);
+  });
+
+  it("has one holder of a national ID at every commit while the ID moves between batches", async () => {
+    const otherRows = generateLines(10_000, (index) => `C${index},,c@example.com`);
+    const lines = [HEADER, "A-12,222,a@example.com", ...otherRows, "B,333,b@example.com"];
+    const ambiguousKeys = [];
+    const onProgress = () => ambiguousKeys.push(...selectRows(database, SELECT_AMBIGUOUS_KEYS));
+
+    await importCustomers(database, writeInputFile(lines), { onProgress });
+
+    expect(ambiguousKeys).toEqual([]);
   });
 
   it("never lets one key identify two customers, after any sequence of files", async () => {

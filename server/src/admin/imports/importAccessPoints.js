@@ -1,7 +1,7 @@
 import { parseIdentifier } from "../fields/identifiers.js";
 import { parseCoordinate } from "../fields/numbers.js";
 import { parseChoice, parseText } from "../fields/text.js";
-import { commitInBatches } from "./commitInBatches.js";
+import { commitInBatches, IS_IN_SLICE } from "./commitInBatches.js";
 import { assertNoErrors, countRows, discardStagedRows, withStagedFile } from "./staging.js";
 
 const COLUMNS = [
@@ -34,11 +34,11 @@ const REPLACE_ROWS = `
 
 const WRITE_CHANGES = `${REPLACE_ROWS}
   SELECT id, name, lat, lng, address, likelihood, 0, :now FROM staged
-  WHERE line BETWEEN :firstLine AND :lastLine AND name IS NOT NULL`;
+  WHERE ${IS_IN_SLICE} AND name IS NOT NULL`;
 
 const WRITE_TOMBSTONES = `${REPLACE_ROWS}
   SELECT id, name, lat, lng, address_text, likelihood, 1, :now FROM access_points
-  WHERE id IN (SELECT id FROM staged WHERE line BETWEEN :firstLine AND :lastLine AND name IS NULL)`;
+  WHERE id IN (SELECT id FROM staged WHERE ${IS_IN_SLICE} AND name IS NULL)`;
 
 /**
  * Replaces the access point list with that of a CSV file. Only differences are written, so phones
@@ -65,7 +65,7 @@ export function importAccessPoints(database, filePath, { dryRun, force, onProgre
     const changedCount = currentCount - removedCount - unchangedCount;
     const addedCount = rowCount - changedCount - unchangedCount;
 
-    if (!dryRun) await commitInBatches(database, [WRITE_CHANGES, WRITE_TOMBSTONES], onProgress);
+    if (!dryRun) await commitInBatches(database, [WRITE_CHANGES, WRITE_TOMBSTONES], { onProgress });
     return { addedCount, changedCount, removedCount, unchangedCount, warnings: [] };
   });
 }

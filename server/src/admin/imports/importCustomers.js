@@ -6,7 +6,7 @@ import {
   parseNationalId,
 } from "../fields/identifiers.js";
 import { parseChoice, parseText } from "../fields/text.js";
-import { commitInBatches } from "./commitInBatches.js";
+import { commitInBatches, IS_IN_SLICE } from "./commitInBatches.js";
 import { listConflictQueries } from "./customerConflicts.js";
 import {
   assertNoErrors,
@@ -33,8 +33,15 @@ const COLUMNS = [
 const UNIQUE_KEYS = [["customer_id"], ["national_id"], ["msisdn"]];
 
 const IS_SAME_CUSTOMER = "stored.customer_ref_key = staged.customer_id_key";
-const IS_IN_RANGE = "line BETWEEN :firstLine AND :lastLine";
 const JOINED_ROWS = `staged LEFT JOIN customers AS stored ON ${IS_SAME_CUSTOMER}`;
+
+// In file order nearly every row rewrites its own page of the national ID index and of the msisdn
+// index. Grouping the rows into coarse ranges of both keys lets one transaction share pages.
+const ROWS_PER_KEY_RANGE = 100_000;
+const WRITE_ORDER = `
+  row_number() OVER (ORDER BY national_id_key) / ${ROWS_PER_KEY_RANGE},
+  row_number() OVER (ORDER BY msisdn) / ${ROWS_PER_KEY_RANGE},
+  line`;
 
 const REASSIGNS_MSISDN = `EXISTS (
   SELECT 1 FROM customers AS stored WHERE msisdn = staged.msisdn AND NOT ${IS_SAME_CUSTOMER})`;
@@ -43,7 +50,7 @@ const REASSIGNS_MSISDN = `EXISTS (
 const DELETE_PREVIOUS_USAGE = `
   WITH changes AS (
     SELECT stored.msisdn AS old_msisdn, staged.msisdn AS new_msisdn FROM ${JOINED_ROWS}
-    WHERE ${IS_IN_RANGE} AND stored.msisdn IS NOT staged.msisdn)
+    WHERE ${IS_IN_SLICE} AND stored.msisdn IS NOT staged.msisdn)
   DELETE FROM mobile_usage
   WHERE msisdn IN (SELECT old_msisdn FROM changes UNION ALL SELECT new_msisdn FROM changes)`;
 
@@ -53,7 +60,7 @@ const buildReleaseStatement = (storedColumn, stagedColumn) => `
   WHERE id IN (
     SELECT id FROM staged
     CROSS JOIN customers AS stored ON stored.${storedColumn} = staged.${stagedColumn}
-    WHERE ${IS_IN_RANGE} AND NOT ${IS_SAME_CUSTOMER})`;
+    WHERE ${IS_IN_SLICE} AND NOT ${IS_SAME_CUSTOMER})`;
 
 /** Returns SQL for a customer's email, national ID key, name, msisdn and status after the import. */
 function buildNewValues(columnNames) {
@@ -66,16 +73,19 @@ const buildUnchangedCondition = (newValues) => `EXISTS (
   SELECT 1 FROM customers AS stored
   WHERE ${IS_SAME_CUSTOMER} AND (email, national_id_key, name, msisdn, status) IS (${newValues}))`;
 
+// OR FAIL spares SQLite a statement journal; an error rolls back the whole transaction anyway.
 const listWriteStatements = (columnNames) => [
   ...(columnNames.includes("msisdn") ? [DELETE_PREVIOUS_USAGE] : []),
   buildReleaseStatement("msisdn", "msisdn"),
   buildReleaseStatement("national_id_key", "national_id_key"),
   buildReleaseStatement("national_id_key", "customer_id_key"),
-  `INSERT INTO customers (customer_ref, customer_ref_key, email, national_id_key, name, msisdn, status)
+  `UPDATE OR FAIL customers AS stored
+   SET (email, national_id_key, name, msisdn, status) = (${buildNewValues(columnNames)})
+   FROM staged WHERE ${IS_IN_SLICE} AND ${IS_SAME_CUSTOMER}`,
+  `INSERT OR FAIL INTO customers
+     (customer_ref, customer_ref_key, email, national_id_key, name, msisdn, status)
    SELECT customer_id, customer_id_key, ${buildNewValues(columnNames)}
-   FROM ${JOINED_ROWS} WHERE ${IS_IN_RANGE}
-   ON CONFLICT (customer_ref_key) DO UPDATE SET (email, national_id_key, name, msisdn, status) =
-     (excluded.email, excluded.national_id_key, excluded.name, excluded.msisdn, excluded.status)`,
+   FROM ${JOINED_ROWS} WHERE ${IS_IN_SLICE} AND stored.id IS NULL`,
 ];
 
 /**
@@ -99,7 +109,12 @@ export function importCustomers(database, filePath, { dryRun, onProgress } = {})
       "Rows that take an msisdn from another customer",
     );
 
-    if (!dryRun) await commitInBatches(database, listWriteStatements(columnNames), onProgress);
+    if (!dryRun) {
+      await commitInBatches(database, listWriteStatements(columnNames), {
+        orderBy: WRITE_ORDER,
+        onProgress,
+      });
+    }
     return { addedCount, changedCount, removedCount: 0, unchangedCount, warnings };
   });
 }

@@ -1,7 +1,7 @@
 import { parseMsisdn } from "../fields/identifiers.js";
 import { createMonthParser } from "../fields/month.js";
 import { parseInteger } from "../fields/numbers.js";
-import { commitInBatches } from "./commitInBatches.js";
+import { commitInBatches, IS_IN_SLICE } from "./commitInBatches.js";
 import { discardStagedRows, listWarnings, withStagedFile } from "./staging.js";
 
 const createColumns = () => [
@@ -29,7 +29,7 @@ const buildCountQuery = (allowance) => `
 const buildWriteStatement = (allowance) => `
   INSERT INTO mobile_usage (msisdn, month, used_bytes, allowance_bytes, measured_at)
   SELECT msisdn, month, staged.used_bytes, ${allowance}, :now FROM ${JOINED_ROWS}
-  WHERE line BETWEEN :firstLine AND :lastLine
+  WHERE ${IS_IN_SLICE}
   ON CONFLICT DO UPDATE SET
     used_bytes = excluded.used_bytes,
     allowance_bytes = excluded.allowance_bytes,
@@ -64,7 +64,12 @@ export function importMobileUsage(database, filePath, { dryRun, onProgress } = {
       .get();
     const changedCount = rowCount - addedCount - unchangedCount;
 
-    if (!dryRun) await commitInBatches(database, [buildWriteStatement(allowance)], onProgress);
+    if (!dryRun) {
+      await commitInBatches(database, [buildWriteStatement(allowance)], {
+        orderBy: "msisdn",
+        onProgress,
+      });
+    }
     return { addedCount, changedCount, removedCount: 0, unchangedCount, warnings };
   });
 }

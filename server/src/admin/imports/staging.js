@@ -99,8 +99,14 @@ export function countRows(database, tableExpression) {
   return database.prepare(`SELECT count(*) FROM ${tableExpression}`).pluck().get();
 }
 
-/** Deletes the staged rows that satisfy the SQL `condition` and returns their count. */
+/**
+ * Deletes the staged rows that satisfy the SQL `condition` and returns their count. Call it after
+ * validation: it drops the key indexes, which would cost far more to update than the table.
+ */
 export function discardStagedRows(database, condition) {
+  for (const { name } of database.pragma("temp.index_list(staged)")) {
+    database.exec(`DROP INDEX temp.${name}`);
+  }
   return database.prepare(`DELETE FROM staged WHERE ${condition}`).run().changes;
 }
 
