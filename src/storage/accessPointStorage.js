@@ -12,22 +12,13 @@ const KEY_PREFIX = `${STORAGE_KEYS.accessPoints}.`;
 const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
 
 // Rows are arrays, which take half the space of objects.
-const toRow = ({ id, name, lat, lng, addressText, likelihood }) => [
-  id,
-  name,
-  lat,
-  lng,
-  addressText,
-  likelihood,
-];
-const fromRow = ([id, name, lat, lng, addressText, likelihood]) => ({
-  id,
-  name,
-  lat,
-  lng,
-  addressText,
-  likelihood,
-});
+function toRow({ id, name, lat, lng, addressText, likelihood }) {
+  return [id, name, lat, lng, addressText, likelihood];
+}
+
+function fromRow([id, name, lat, lng, addressText, likelihood]) {
+  return { id, name, lat, lng, addressText, likelihood };
+}
 
 /** @param {import("~/device/types").KeyValueStorage} keyValueStorage */
 export function createAccessPointStorage(keyValueStorage) {

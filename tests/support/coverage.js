@@ -4,11 +4,6 @@ import { buildAccessPoint, buildFeedPage } from "./accessPoints";
 import { fillField, openTab, pressButton } from "./actions";
 import { launchSignedInApp } from "./launchApp";
 
-jest.mock("@gorhom/bottom-sheet", () => ({
-  __esModule: true,
-  ...require("@gorhom/bottom-sheet/mock"),
-}));
-
 const USER_POSITION = { lat: 57.7046, lng: 11.969 };
 
 /** North of USER_POSITION, in order of distance. */

@@ -85,6 +85,17 @@ it("accepts the negative span that Android reports across the antimeridian", asy
   expect(listMarkerLabels()).toEqual(["3 hotspots"]);
 });
 
+it("recovers when the camera stops while the clusters are being replaced", async () => {
+  await openGoogleMap();
+  await moveCamera(CITY_REGION);
+  const staleHandler = getMapProps().onRegionChangeComplete;
+  await moveCamera({ ...CITY_REGION, latitude: 40 });
+
+  await act(async () => staleHandler(CITY_REGION));
+
+  expect(listMarkerLabels()).toEqual(["3 hotspots"]);
+});
+
 it("stops redrawing a marker after it is mounted", async () => {
   await openGoogleMap();
 

@@ -50,6 +50,7 @@ export function HotspotBrowser({ index, position, hasDistances, routeParams }) {
     setIsListPreferred(!isListPreferred);
   }
 
+  const layerProps = { index, position, search, selection };
   return (
     <View
       style={styles.scene}
@@ -58,10 +59,7 @@ export function HotspotBrowser({ index, position, hasDistances, routeParams }) {
       {mapStatus.isAvailable && (
         <ErrorBoundary FallbackComponent={EmptyFallback} onError={mapStatus.markFailed}>
           <CoverageMap
-            index={index}
-            position={position}
-            search={search}
-            selection={selection}
+            {...layerProps}
             sheetHeight={sheetHeight}
             hasSearchPanel={hasSearchPanel}
             isCovered={isMapCovered}
@@ -72,11 +70,8 @@ export function HotspotBrowser({ index, position, hasDistances, routeParams }) {
       {!isListMode && <MapStatusBar />}
       {hasSearchPanel && (
         <SearchPanel
-          index={index}
-          position={position}
+          {...layerProps}
           hasDistances={hasDistances}
-          search={search}
-          selection={selection}
           mapStatus={mapStatus}
           isListMode={isListMode}
           hasList={isMapCovered}

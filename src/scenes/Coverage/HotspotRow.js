@@ -15,6 +15,10 @@ export const HotspotRow = memo(function Row({ accessPoint, distance, onSelect })
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const { id, name, addressText, likelihood } = accessPoint;
+  const coverage = t(`coverage.likelihoodShort.${likelihood}`);
+  const subtitle = isNarrow
+    ? joinParts([addressText, joinParts([distance, coverage], " · ")], "\n")
+    : joinParts([addressText, coverage], " · ");
 
   return (
     <ListRow
@@ -26,10 +30,7 @@ export const HotspotRow = memo(function Row({ accessPoint, distance, onSelect })
         />
       }
       title={name}
-      subtitle={joinParts(
-        [isNarrow && distance, addressText, t(`coverage.likelihoodShort.${likelihood}`)],
-        " · ",
-      )}
+      subtitle={subtitle}
       trailing={distance && !isNarrow && <Text variant="label">{distance}</Text>}
       hasChevron={!distance}
       accessibilityLabel={joinParts(

@@ -45,7 +45,10 @@ export function SearchPanel({
   );
 
   return (
-    <View style={[styles.panel, hasList ? styles.opaquePanel : styles.transparentPanel]}>
+    <View
+      aria-hidden={isListMode && selection.isOpen}
+      style={[styles.panel, hasList ? styles.opaquePanel : styles.transparentPanel]}
+    >
       {isListMode && <Header title={t("coverage.title")} />}
       <View style={[styles.column, { paddingTop: isListMode ? 16 : insets.top + 8 }]}>
         <SearchField

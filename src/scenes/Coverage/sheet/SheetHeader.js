@@ -4,19 +4,21 @@ import { View } from "react-native";
 import { IconButton } from "~/components/IconButton";
 import { Text } from "~/components/Text";
 import { useAnnouncement } from "~/components/useAnnouncement";
+import { useIsNarrowLayout } from "~/components/useIsNarrowLayout";
 import { defineStyles } from "~/theme";
 
 /** Announces `title`, which is also displayed unless `children` replace it. */
 export function SheetHeader({ title, subtitle, action, closeLabel, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   useAnnouncement(title);
 
   return (
     <View style={styles.header}>
       <View style={styles.text}>
         {children ?? (
-          <Text variant="header" weight="bold" accessibilityRole="header">
+          <Text variant={isNarrow ? "title" : "header"} weight="bold" accessibilityRole="header">
             {title}
           </Text>
         )}
