@@ -21,7 +21,7 @@ function createLockError(remainingMs) {
  * Returns `confirmPassword(session, password)`, which resolves to the account or throws 403 or 429.
  * The lock belongs to the session, so it never affects the account's other devices.
  */
-export function createPasswordConfirmation({ database, clock, passwordService }) {
+export function createPasswordConfirmation({ database, commit, clock, passwordService }) {
   const accounts = createAccountRepository(database);
   const sessions = createSessionRepository(database);
 
@@ -37,19 +37,22 @@ export function createPasswordConfirmation({ database, clock, passwordService })
   }
 
   return async function confirmPassword({ id: sessionId, accountId }, password) {
-    // Counted before verification, so that parallel attempts gain nothing.
-    const attemptCount = countAttempt(sessionId);
-    const account = await passwordService
-      .checkPassword(accounts.findActiveById(accountId), password, { currentSessionId: sessionId })
-      .catch((error) => {
-        sessions.decrementPasswordAttempts(sessionId);
-        throw error;
-      });
-
-    if (account) {
+    function resetAttempts(account) {
       sessions.setPasswordAttempts({ sessionId, attemptCount: 0, attemptedAt: 0 });
       return account;
     }
+
+    // Counted before verification, so that parallel attempts gain nothing.
+    const attemptCount = await commit(() => countAttempt(sessionId));
+    const options = { currentSessionId: sessionId, onAccepted: resetAttempts };
+    const confirmedAccount = await passwordService
+      .checkPassword(accounts.findActiveById(accountId), password, options)
+      .catch(async (error) => {
+        await commit(() => sessions.decrementPasswordAttempts(sessionId));
+        throw error;
+      });
+
+    if (confirmedAccount) return confirmedAccount;
     if (attemptCount >= MAX_ATTEMPT_COUNT) throw createLockError(LOCK_DURATION_MS);
     throw createWrongPasswordError();
   };

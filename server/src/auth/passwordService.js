@@ -6,18 +6,18 @@ import { hashPassword, verifyPassword } from "./passwordHash.js";
 import { createSessionRepository } from "./sessionRepository.js";
 
 /** Checks and sets passwords, for the app and the network alike. */
-export function createPasswordService({ database, clock, hashQueue }) {
+export function createPasswordService({ database, commit, clock, hashQueue }) {
   const accounts = createAccountRepository(database);
   const sessions = createSessionRepository(database);
   const throttle = createLoginThrottle();
   const dummyHash = hashPassword(generateToken());
 
-  // Profile links are bound to passwordChangedAt, so this voids them too.
-  const setPassword = database.transaction(({ accountId, passwordHash, currentSessionId }) => {
+  /** Call this within `commit`. It also voids profile links, which compare passwordChangedAt. */
+  function setPassword({ accountId, passwordHash, currentSessionId }) {
     accounts.updatePassword({ accountId, passwordHash, now: clock.now() });
     sessions.deleteOthers(accountId, currentSessionId);
     return accounts.findActiveById(accountId);
-  }).immediate;
+  }
 
   // Every failure costs two verifications, so timing reveals neither an account nor a pending password.
   async function findMatchingHash(account, password) {
@@ -28,26 +28,32 @@ export function createPasswordService({ database, clock, hashQueue }) {
     return null;
   }
 
-  /** Returns the account if `password` is its current or pending password, otherwise null. */
-  async function checkPassword(account, password, { priority, currentSessionId }) {
+  /**
+   * Resolves to `onAccepted(account)` if `password` is the current or pending one, otherwise to null.
+   * `onAccepted` runs in the accepting transaction, so no password change can come in between.
+   */
+  async function checkPassword(account, password, { onAccepted, priority, currentSessionId }) {
     const passwordHash = await hashQueue.runTask(
       () => findMatchingHash(account, password),
       priority,
     );
     if (!passwordHash) return null;
 
-    // The account may have changed during verification.
-    const latestAccount = accounts.findActiveById(account.id);
-    if (latestAccount?.passwordHash === passwordHash) return latestAccount;
-    if (latestAccount?.pendingPasswordHash !== passwordHash) return null;
-    return setPassword({ accountId: account.id, passwordHash, currentSessionId });
+    return commit(() => {
+      // The account may have changed during verification.
+      const latestAccount = accounts.findActiveById(account.id);
+      if (latestAccount?.pendingPasswordHash === passwordHash) {
+        return onAccepted(setPassword({ accountId: account.id, passwordHash, currentSessionId }));
+      }
+      return latestAccount?.passwordHash === passwordHash ? onAccepted(latestAccount) : null;
+    });
   }
 
-  /** Returns the active account with these credentials, or null. Throws 429 or 503. */
-  function checkCredentials({ username: typedUsername, password, source, priority }) {
+  /** `checkPassword` for a username, throttled per `source`. Throws 429 or 503. */
+  function checkCredentials({ username: typedUsername, password, source, ...options }) {
     const username = normalizeUsername(typedUsername);
     return throttle.runAttempt({ username, source, password }, async () =>
-      checkPassword(accounts.findActiveByUsername(username), password, { priority }),
+      checkPassword(accounts.findActiveByUsername(username), password, options),
     );
   }
 

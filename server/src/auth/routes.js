@@ -9,11 +9,16 @@ export function createAuthRouter({ passwordService, sessionService }) {
   router.post("/login", async (request, response) => {
     const { username, password } = request.body;
     const source = `address:${getClientAddress(request)}`;
-    const account = await passwordService.checkCredentials({ username, password, source });
-    if (!account) {
+    const session = await passwordService.checkCredentials({
+      username,
+      password,
+      source,
+      onAccepted: (account) => sessionService.startSession(account.id),
+    });
+    if (!session) {
       throw new HttpError(401, "invalid_credentials", "username or password is incorrect.");
     }
-    response.json(sessionService.startSession(account.id));
+    response.json(session);
   });
 
   router.post("/refresh", async (request, response) => {

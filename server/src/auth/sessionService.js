@@ -30,7 +30,7 @@ export function createSessionService({ database, commit, clock, config }) {
   }
 
   return {
-    // Synchronous, so that no password change can come between the password check and the insert.
+    /** Call this within `commit`. */
     startSession(accountId) {
       const refreshToken = generateToken();
       sessions.insertSession({

@@ -12,14 +12,14 @@ const VALIDITY_HOURS = 72;
  * after delivery, so a failed attempt leaves the previously emailed password valid.
  * @returns {import("../mail/dispatcher.js").Composer}
  */
-export function createCredentialsComposer({ database, clock, config }) {
+export function createCredentialsComposer({ database, commit, clock, config }) {
   const repository = createCredentialRequestRepository(database);
   const accounts = createAccountRepository(database);
 
   return async ({ requestId, accountId }) => {
     const account = accounts.findActiveById(accountId);
     if (!account) {
-      repository.updateStatus(requestId, "rejected");
+      await commit(() => repository.updateStatus(requestId, "rejected"));
       return null;
     }
 

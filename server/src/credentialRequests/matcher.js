@@ -1,5 +1,3 @@
-import { setImmediate } from "node:timers/promises";
-
 import { createAccountRepository } from "../account/repository.js";
 import { createOutbox, MailKind } from "../mail/outbox.js";
 import { generateUsername } from "./generateCredentials.js";
@@ -8,7 +6,7 @@ import { createCredentialRequestRepository } from "./repository.js";
 const BATCH_SIZE = 100;
 
 /** The background job that matches received credential requests to customers and queues their mail. */
-export function createCredentialRequestMatcher({ database, clock }) {
+export function createCredentialRequestMatcher({ database, commit, clock }) {
   const repository = createCredentialRequestRepository(database);
   const accounts = createAccountRepository(database);
   const outbox = createOutbox({ database, clock });
@@ -31,15 +29,12 @@ export function createCredentialRequestMatcher({ database, clock }) {
     outbox.enqueueMail(MailKind.CREDENTIAL_NOTICE, { outcome, reference, email });
   }
 
-  const matchBatch = database.transaction((requests) => requests.forEach(matchRequest));
-
   return {
     async matchReceivedRequests(signal) {
       while (!signal.aborted) {
         const requests = repository.listReceivedRequests(BATCH_SIZE);
         if (requests.length === 0) return;
-        matchBatch.immediate(requests);
-        await setImmediate();
+        await commit(() => requests.forEach(matchRequest));
       }
     },
   };

@@ -1,15 +1,25 @@
+const LOCK_RETRY_INTERVAL_MS = 2;
+
+/** True if another connection held a lock. Includes extended codes such as SQLITE_BUSY_SNAPSHOT. */
+export function isLockError(error) {
+  return String(error.code).startsWith("SQLITE_BUSY");
+}
+
 /**
- * Returns `commit(operation)`. All operations of one event-loop iteration share a transaction, and
- * so one fsync. Each promise settles after the commit; an operation that throws is rolled back alone.
+ * Returns `commit(operation)`, through which requests and jobs write. All operations of one
+ * event-loop iteration share a transaction, and so one fsync. Each promise settles after the commit,
+ * and an operation that throws is rolled back alone. While an import holds the write lock,
+ * operations wait for up to the connection's busy timeout without blocking the event loop.
  * @param {import("better-sqlite3").Database} database
  * @returns {<T>(operation: () => T) => Promise<T>}
  */
 export function createGroupCommit(database) {
-  const pendingEntries = [];
+  const busyTimeoutMs = database.pragma("busy_timeout", { simple: true });
   const runInSavepoint = database.transaction((operation) => operation());
+  const pendingEntries = [];
 
-  const runBatch = database.transaction((entries) => {
-    for (const entry of entries) {
+  const runBatch = database.transaction(() => {
+    for (const entry of pendingEntries) {
       try {
         entry.result = runInSavepoint(entry.operation);
       } catch (error) {
@@ -20,19 +30,34 @@ export function createGroupCommit(database) {
     }
   });
 
-  function flushEntries() {
-    const entries = pendingEntries.splice(0);
+  // SQLite's own busy handler would sleep on this thread.
+  function runBatchWithoutWaiting() {
+    database.exec("PRAGMA busy_timeout = 0");
     try {
-      runBatch.immediate(entries);
-      for (const entry of entries) entry.resolve(entry.result);
+      runBatch.immediate();
+    } finally {
+      database.exec(`PRAGMA busy_timeout = ${busyTimeoutMs}`);
+    }
+  }
+
+  function flushEntries(deadline) {
+    try {
+      runBatchWithoutWaiting();
+      for (const entry of pendingEntries.splice(0)) entry.resolve(entry.result);
     } catch (error) {
-      for (const entry of entries) entry.reject(error);
+      if (isLockError(error) && performance.now() < deadline) {
+        setTimeout(flushEntries, LOCK_RETRY_INTERVAL_MS, deadline);
+      } else {
+        for (const entry of pendingEntries.splice(0)) entry.reject(error);
+      }
     }
   }
 
   return (operation) =>
     new Promise((resolve, reject) => {
-      if (pendingEntries.length === 0) setImmediate(flushEntries);
+      if (pendingEntries.length === 0) {
+        setImmediate(flushEntries, performance.now() + busyTimeoutMs);
+      }
       pendingEntries.push({ operation, resolve, reject });
     });
 }

@@ -1,5 +1,6 @@
 import { STATUS_CODES } from "node:http";
 
+import { isLockError } from "../database/groupCommit.js";
 import { HttpError } from "./HttpError.js";
 
 const CODES_BY_STATUS = {
@@ -49,7 +50,7 @@ function toHttpError(error) {
     const code = CODES_BY_STATUS[error.status] ?? "invalid_request";
     return new HttpError(error.status, code, error.message);
   }
-  if (error.code === "SQLITE_BUSY") {
+  if (isLockError(error)) {
     return new HttpError(503, "overloaded", "The database is locked.", { retryAfterSeconds: 5 });
   }
   return new HttpError(500, "internal_error", "The server failed to handle the request.");

@@ -25,14 +25,14 @@ function getRetentionRules(now) {
 }
 
 /** Deletes in short batches, so that requests are handled in between. */
-export async function deleteExpiredRows({ database, clock, config, logger }, signal) {
+export async function deleteExpiredRows({ database, commit, clock, config, logger }, signal) {
   const now = DateTime.fromMillis(clock.now(), { zone: config.operatorTimeZone });
 
   for (const { table, column, cutoff } of getRetentionRules(now)) {
     const deleteBatch = database.prepare(`DELETE FROM ${table} WHERE ${column} < ? LIMIT ?`);
     let rowCount = 0;
     while (!signal.aborted) {
-      const { changes } = deleteBatch.run(cutoff, BATCH_SIZE);
+      const { changes } = await commit(() => deleteBatch.run(cutoff, BATCH_SIZE));
       rowCount += changes;
       if (changes < BATCH_SIZE) break;
       await setTimeout(BATCH_INTERVAL_MS);

@@ -5,6 +5,7 @@ import { buildContactMail } from "../contact/mail.js";
 import { createCredentialsComposer } from "../credentialRequests/credentialsComposer.js";
 import { buildCredentialNoticeMail } from "../credentialRequests/mail.js";
 import { createCredentialRequestMatcher } from "../credentialRequests/matcher.js";
+import { createGroupCommit } from "../database/groupCommit.js";
 import { HOUR_MS, SECOND_MS } from "../lib/time.js";
 import { createMailDispatcher } from "../mail/dispatcher.js";
 import { MailKind } from "../mail/outbox.js";
@@ -24,9 +25,10 @@ function createComposers(dependencies) {
 
 /**
  * Runs the background jobs: matching and mail every second, retention every hour.
- * @param {{ database: object, mailer: object, clock: object, config: object, logger: object }} dependencies
+ * @param {{ database: object, mailer: object, clock: object, config: object, logger: object }} options
  */
-export function createScheduler(dependencies) {
+export function createScheduler(options) {
+  const dependencies = { ...options, commit: createGroupCommit(options.database) };
   const composers = createComposers(dependencies);
   const dispatcher = createMailDispatcher({ ...dependencies, composers });
   const matcher = createCredentialRequestMatcher(dependencies);

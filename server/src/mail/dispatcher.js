@@ -17,31 +17,30 @@ const REFUSAL_CODES = new Set(["EENVELOPE", "EMESSAGE"]);
  * Delivers the outbox, each mail at least once.
  * @param {{ composers: Record<string, Composer> }} dependencies `composers` is keyed by MailKind
  */
-export function createMailDispatcher({ database, mailer, clock, logger, composers }) {
+export function createMailDispatcher({ database, commit, mailer, clock, logger, composers }) {
   const outbox = createOutbox({ database, clock });
-
-  const completeDelivery = database.transaction((mailId, onDelivered) => {
-    outbox.markDelivered(mailId);
-    onDelivered?.();
-  });
 
   async function deliverMail({ id, kind, payload }) {
     const composition = await composers[kind](JSON.parse(payload));
     if (!composition) {
-      outbox.markDiscarded(id);
+      await commit(() => outbox.markDiscarded(id));
       return;
     }
     await mailer.sendMail(composition.message);
-    completeDelivery.immediate(id, composition.onDelivered);
+    await commit(() => {
+      outbox.markDelivered(id);
+      composition.onDelivered?.();
+    });
   }
 
-  function recordFailure({ id, kind, createdAt, attemptCount }, error) {
+  async function recordFailure({ id, kind, createdAt, attemptCount }, error) {
     const logFields = { mailId: id, kind, cause: error.message };
     if (REFUSAL_CODES.has(error.code) && clock.now() - createdAt > MAX_REFUSAL_AGE_MS) {
-      outbox.markDiscarded(id);
+      await commit(() => outbox.markDiscarded(id));
       logger.error(logFields, "mail discarded");
     } else {
-      outbox.scheduleRetry(id, Math.min(MAX_RETRY_DELAY_MS, SECOND_MS * 2 ** attemptCount));
+      const delayMs = Math.min(MAX_RETRY_DELAY_MS, SECOND_MS * 2 ** attemptCount);
+      await commit(() => outbox.scheduleRetry(id, delayMs));
       logger.warn(logFields, "mail delivery failed");
     }
   }
@@ -56,7 +55,7 @@ export function createMailDispatcher({ database, mailer, clock, logger, composer
         try {
           await deliverMail(mail);
         } catch (error) {
-          recordFailure(mail, error);
+          await recordFailure(mail, error);
           // During an outage the remaining mail would fail too.
           if (!REFUSAL_CODES.has(error.code)) return;
         }

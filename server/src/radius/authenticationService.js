@@ -5,10 +5,13 @@ import { createDeviceRepository } from "./deviceRepository.js";
 export function createAuthenticationService({ database, commit, clock, passwordService }) {
   const devices = createDeviceRepository(database);
 
-  function recordResult({ account, username, macAddress }) {
-    const now = clock.now();
-    if (account) devices.markAccepted({ accountId: account.id, macAddress, now });
-    else devices.markRejected({ username: normalizeUsername(username), macAddress, now });
+  function acceptDevice(account, macAddress) {
+    if (macAddress) devices.markAccepted({ accountId: account.id, macAddress, now: clock.now() });
+    return account;
+  }
+
+  function rejectDevice(username, macAddress) {
+    devices.markRejected({ username: normalizeUsername(username), macAddress, now: clock.now() });
   }
 
   return {
@@ -20,8 +23,9 @@ export function createAuthenticationService({ database, commit, clock, passwordS
         password,
         source: `station:${macAddress ?? callingStationId}`,
         priority: HashPriority.NETWORK,
+        onAccepted: (acceptedAccount) => acceptDevice(acceptedAccount, macAddress),
       });
-      if (macAddress) await commit(() => recordResult({ account, username, macAddress }));
+      if (!account && macAddress) await commit(() => rejectDevice(username, macAddress));
       return account;
     },
   };
