@@ -9,6 +9,13 @@ import { signIn } from "./actions";
 import { createSignedInDeviceState } from "./createSignedInDeviceState";
 import { createDevServerClient } from "./devServerClient";
 
+// Ends the requests that a test leaves in flight, such as those that a "hang" fault holds.
+let requestAbortController;
+beforeEach(() => {
+  requestAbortController = new AbortController();
+});
+afterEach(() => requestAbortController.abort());
+
 /**
  * Renders the whole app on a simulated device, against the real server.
  *
@@ -28,7 +35,7 @@ export async function launchApp({
 
   await server.setFaults(...faults);
   const device = createSimulatedDevice({
-    httpConfig: server.httpConfig,
+    httpConfig: { ...server.httpConfig, signal: requestAbortController.signal },
     initialState: { platform: Platform.OS, ...deviceState },
   });
   const services = {

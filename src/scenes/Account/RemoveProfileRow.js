@@ -57,5 +57,5 @@ export function RemoveProfileRow() {
 }
 
 const useStyles = defineStyles(() => ({
-  steps: { marginHorizontal: -16, boxShadow: [] },
+  steps: { marginHorizontal: -16, boxShadow: "none" },
 }));

@@ -73,7 +73,7 @@ export function DownloadStatus() {
   return (
     <Screen header={<Header title={t("coverage.title")} />}>
       {isDownloading && <DownloadProgress progress={progress} />}
-      <Card isPadded={hasOutcome}>
+      <Card isPadded={false}>
         {hasOutcome ? (
           <EmptyState
             {...describeOutcome(t, error)}

@@ -64,7 +64,7 @@ export function HotspotList({ index, position, hasDistances, search, header, onS
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <Card>
+        <Card isPadded={false}>
           <EmptyState {...describeNoResults(search)} />
         </Card>
       }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Notice } from "~/components/Notice";
-import { CacheBadge } from "~/containers/CacheBadge";
+import { LastUpdatedChip } from "~/containers/LastUpdatedChip";
 import { useStores } from "~/hooks/runtime";
 import { useIsOnline } from "~/hooks/storeState";
 import { defineStyles, RADII } from "~/theme";
@@ -15,7 +15,7 @@ import { describeNoResults } from "./describeNoResults";
 export function SearchNotices({ search, mapStatus, hasPosition, isListMode, hasList }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { index, error, syncedAt } = useStore(useStores().accessPoints);
+  const { error, syncedAt } = useStore(useStores().accessPoints);
   const isOffline = useIsOnline() === false;
   const retryAction = { label: t("common.retry"), onPress: mapStatus.retryLoading };
 
@@ -36,7 +36,7 @@ export function SearchNotices({ search, mapStatus, hasPosition, isListMode, hasL
       )}
       {(isOffline || error !== null) && (
         <View style={[styles.badge, !hasList && styles.floating]}>
-          <CacheBadge query={{ data: index, isError: true, dataUpdatedAt: syncedAt }} />
+          <LastUpdatedChip updatedAt={syncedAt} />
         </View>
       )}
     </>

@@ -26,7 +26,7 @@ function RouteSummary({ duration, distance }) {
         index % 2 === 1 ? (
           part
         ) : (
-          <Text key={index} variant="title" style={styles.summarySpan}>
+          <Text key={index} variant="figureUnit">
             {part}
           </Text>
         ),
