@@ -9,6 +9,7 @@ import {
 } from "../../../tests/support/accessPoints";
 import { findNearestAccessPoints } from "./findNearestAccessPoints";
 import { createQuadtree } from "./quadtree";
+import { prepareTextSearch } from "./textSearch";
 
 function findIds(accessPoints, options) {
   const defaults = { origin: { lat: 57.7, lng: 11.97 }, limit: 50 };
@@ -59,6 +60,16 @@ it("orders the matches of a query by distance", () => {
   ];
 
   expect(findIds(accessPoints, { query: "cafe" })).toEqual(["near", "far"]);
+});
+
+it("finds a match after the text search has been prepared", async () => {
+  const cafe = buildAccessPoint({ id: "cafe", name: "Harbour Café" });
+  const quadtree = createQuadtree([cafe, buildAccessPoint({ id: "other", name: "Library" })]);
+  await prepareTextSearch(quadtree);
+
+  const results = findNearestAccessPoints(quadtree, { origin: cafe, limit: 50, query: "arbour" });
+
+  expect(results).toEqual([{ accessPoint: cafe, distanceMeters: 0 }]);
 });
 
 it("returns nothing for an empty list", () => {

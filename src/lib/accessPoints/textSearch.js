@@ -5,6 +5,7 @@
 import { normalizeSearchText } from "../normalizeSearchText";
 import { forEachInSlices } from "./forEachInSlices";
 import { isLeaf, traverseQuadtree } from "./quadtree";
+import { createSubstringFilter, mayContainTerm } from "./substringFilter";
 
 const documentsByLeaf = new WeakMap();
 
@@ -17,7 +18,7 @@ function createDocument(accessPoints) {
   );
   let offset = -1;
   const lineEnds = text.split("\n").map((line) => (offset += line.length + 1));
-  return { text, lineEnds, unmatchedTerms: null };
+  return { text, lineEnds, substringFilter: null, unmatchedTerms: null };
 }
 
 function getDocument(leaf) {
@@ -25,9 +26,14 @@ function getDocument(leaf) {
   return documentsByLeaf.get(leaf);
 }
 
-/** Normalizes all text ahead of the first query. */
+function prepareLeaf(leaf) {
+  const document = getDocument(leaf);
+  document.substringFilter ??= createSubstringFilter(document.text);
+}
+
+/** Builds the filters that let a query skip most leaves. Queries are correct without them. */
 export function prepareTextSearch(root) {
-  return forEachInSlices(traverseQuadtree(root), (node) => isLeaf(node) && getDocument(node));
+  return forEachInSlices(traverseQuadtree(root), (node) => isLeaf(node) && prepareLeaf(node));
 }
 
 /** @returns {string[]} The normalized terms, longest (usually rarest) first. */
@@ -54,14 +60,20 @@ function findMatchingLines({ text, lineEnds }, terms) {
   return lineIndexes;
 }
 
+function isKnownMismatch({ substringFilter, unmatchedTerms }, terms) {
+  // Typing only narrows a query, so a leaf without a match is not scanned for the next keystroke.
+  const isImplied = (previousTerm) => terms.some((term) => term.includes(previousTerm));
+  if (unmatchedTerms?.every(isImplied)) return true;
+
+  return substringFilter !== null && terms.some((term) => !mayContainTerm(substringFilter, term));
+}
+
 /** Returns the leaf's access points whose name or address contains each of `terms`. */
 export function findTextMatches(leaf, terms) {
   if (terms.length === 0) return leaf.accessPoints;
 
-  // Typing only narrows a query, so a leaf without a match is not scanned for the next keystroke.
   const document = getDocument(leaf);
-  const isImplied = (previousTerm) => terms.some((term) => term.includes(previousTerm));
-  if (document.unmatchedTerms?.every(isImplied)) return [];
+  if (isKnownMismatch(document, terms)) return [];
 
   const lineIndexes = findMatchingLines(document, terms);
   if (lineIndexes.length === 0) document.unmatchedTerms = terms;

@@ -31,6 +31,11 @@ export function SearchPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
+  function handleFocus() {
+    selection.closeSheet();
+    search.prepareSearch();
+  }
+
   const filtersAndNotices = (
     <View style={styles.filtersAndNotices}>
       <FilterChips search={search} chipStyle={!hasList && styles.floating} />
@@ -55,7 +60,7 @@ export function SearchPanel({
           label={t("coverage.search.label")}
           value={search.query}
           onChangeText={search.setQuery}
-          onFocus={selection.closeSheet}
+          onFocus={handleFocus}
           style={[styles.field, !hasList && styles.floating]}
           trailing={
             mapStatus.isAvailable && (

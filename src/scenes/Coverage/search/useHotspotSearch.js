@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 
 import { useStores } from "~/hooks/runtime";
@@ -13,10 +13,6 @@ export function useHotspotSearch({ quadtree, accessPointsById }) {
   const [query, setQuery] = useState("");
   const [isHighOnly, setIsHighOnly] = useState(false);
   const [isSavedOnly, setIsSavedOnly] = useState(false);
-
-  useEffect(() => {
-    prepareTextSearch(quadtree);
-  }, [quadtree]);
 
   const filter = useMemo(() => {
     if (!isSavedOnly) return isHighOnly ? hasHighCoverage : null;
@@ -37,6 +33,7 @@ export function useHotspotSearch({ quadtree, accessPointsById }) {
     filter,
     filteredQuadtree,
     hasSavedHotspots: savedIds.some((id) => accessPointsById.has(id)),
+    prepareSearch: () => prepareTextSearch(quadtree),
     setQuery,
     setIsHighOnly,
     setIsSavedOnly,
