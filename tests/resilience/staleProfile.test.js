@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import {
+  createDevServerClient,
   describeOnPlatform,
   fillField,
   getStoredSetupState,
@@ -39,6 +40,22 @@ describe("a password change on a dropping connection", () => {
     await screen.findByText("Password changed");
 
     expect(getStoredSetupState(app)).toBe("needs_update");
+  });
+
+  it("succeeds when the platform resends it and reports only the second response", async () => {
+    const { httpConfig } = createDevServerClient();
+    async function sendPostTwice(config) {
+      if (config.method === "post") await httpConfig.adapter(config);
+      return httpConfig.adapter(config);
+    }
+    const { customer } = await launchSignedInApp({
+      services: { httpConfig: { ...httpConfig, adapter: sendPostTwice } },
+    });
+    await openAccountLink("Change password");
+
+    await submitPasswordChange(customer.password, "abc12345");
+
+    expect(await screen.findByText("Password changed")).toBeOnTheScreen();
   });
 
   it("ends in needs_update on the next resume when the connection stays down", async () => {

@@ -4,21 +4,21 @@ import { useApi, useStores } from "~/hooks/runtime";
 import { ApiError } from "~/network/ApiError";
 
 /**
- * Sends the change once. If the response is lost, asks the server whether it was applied, and
- * rejects with the code "unconfirmed" if that fails too.
+ * Sends the change once. After any failure, reads the account to learn whether it was applied: the
+ * response may be lost, or the platform's HTTP stack may have resent the request on a new socket
+ * and got "wrong_password". Rejects with the code "unconfirmed" if the result stays unknown.
  */
 async function sendPasswordChange(api, passwords) {
   const accountBefore = await api.getAccount();
   try {
     await api.changePassword(passwords);
   } catch (error) {
-    const wasRefused = error.status >= 400 && error.status < 500;
-    if (wasRefused) throw error;
+    const accountAfter = await api.getAccount().catch(() => null);
+    if (accountAfter && accountAfter.passwordChangedAt !== accountBefore.passwordChangedAt) return;
 
-    const accountAfter = await api.getAccount().catch(() => {
-      throw new ApiError("The result of the password change is unknown", { code: "unconfirmed" });
-    });
-    if (accountAfter.passwordChangedAt === accountBefore.passwordChangedAt) throw error;
+    const wasRefused = error.status >= 400 && error.status < 500;
+    if (accountAfter || wasRefused) throw error;
+    throw new ApiError("The result of the password change is unknown", { code: "unconfirmed" });
   }
 }
 

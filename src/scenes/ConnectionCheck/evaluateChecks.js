@@ -101,7 +101,9 @@ const CHECKS = {
  * @returns {CheckResult[]}
  */
 export function evaluateChecks(inputs) {
+  const isDeviceStatusKnown = inputs.network !== null && inputs.locationAccess !== null;
+
   return Object.entries(CHECKS)
     .filter(([name]) => name !== "approval" || inputs.platform === "android")
-    .map(([name, runCheck]) => ({ name, ...runCheck(inputs) }));
+    .map(([name, runCheck]) => ({ name, ...(isDeviceStatusKnown ? runCheck(inputs) : CHECKING) }));
 }
