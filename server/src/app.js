@@ -20,6 +20,7 @@ import { createGroupCommit } from "./database/groupCommit.js";
 import { createFaqRouter } from "./faq/routes.js";
 import { createHealthRouter } from "./health/routes.js";
 import { createErrorHandler, refuseUnknownRoute } from "./http/errorHandler.js";
+import { createPacing } from "./http/pacing.js";
 import { createRateLimit } from "./http/rateLimit.js";
 import { createRequestLogger } from "./http/requestLogger.js";
 import { createRequestValidation } from "./http/requestValidation.js";
@@ -64,6 +65,7 @@ export function createApp(options) {
 
   app.use(["/account", "/usage", "/access-points", "/route"], requireSession);
   app.post("/wifi-profiles", requireSession);
+  app.post("/auth/login", createPacing());
   app.use(dependencies.validateRequest);
 
   app.use("/usage", createUsageRouter(dependencies));

@@ -7,8 +7,9 @@ import { HttpError } from "../http/HttpError.js";
 /** The network goes first: FreeRADIUS times out after 3 seconds, the app after 15. */
 export const HashPriority = { APP: 0, NETWORK: 1 };
 
-// Leaves one core for the event loop, and one of libuv's four threads for compression and files.
-const DEFAULT_CONCURRENCY = Math.max(1, Math.min(3, availableParallelism() - 1));
+// Leaves half the cores to the event loop, the proxy and FreeRADIUS, which must stay responsive in
+// a burst, and one of libuv's four threads to compression and files.
+const DEFAULT_CONCURRENCY = Math.min(3, Math.ceil(availableParallelism() / 2));
 
 /** Bounds Argon2 work. Beyond `maxWaitingCount` tasks of one priority, it refuses with 503. */
 export function createHashQueue({
