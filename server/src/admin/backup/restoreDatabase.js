@@ -6,21 +6,13 @@ import { copyDatabase, withConnection } from "./copyDatabase.js";
 
 const isCorruptionError = (error) => /^SQLITE_(NOTADB|CORRUPT)/.test(error.code);
 
-function describeDefect(backup) {
+function assertValidBackup(backup) {
   const tableNames = backup.prepare("SELECT name FROM sqlite_schema").pluck().all();
   if (!tableNames.includes("schema_version") || !tableNames.includes("customers")) {
-    return "it is not a Veranda database";
+    throw new Error("the file is not a Veranda database");
   }
   const result = backup.pragma("quick_check(1)", { simple: true });
-  return result === "ok" ? null : result;
-}
-
-async function assertValidBackup(backupPath) {
-  const defect = await withConnection(backupPath, describeDefect).catch((error) => {
-    if (isCorruptionError(error)) return error.message;
-    throw error;
-  });
-  if (defect) throw new Error(`${backupPath} cannot be restored: ${defect}. Nothing was changed.`);
+  if (result !== "ok") throw new Error(`the file is corrupt: ${result}`);
 }
 
 async function assertNotInUse(databasePath) {
@@ -43,6 +35,8 @@ async function assertNotInUse(databasePath) {
 async function invalidateClientState(databasePath) {
   const database = await openDatabase(databasePath);
   try {
+    // No table refers to sessions. Without the checks, SQLite truncates instead of deleting each row.
+    database.pragma("foreign_keys = OFF");
     database.exec("DELETE FROM sessions; REPLACE INTO access_point_feed (id) VALUES (1)");
   } finally {
     database.close();
@@ -65,16 +59,19 @@ function archiveDatabase(databasePath) {
  */
 export async function restoreDatabase({ databasePath, backupPath, onProgress }) {
   await assertNotInUse(databasePath);
-  await assertValidBackup(backupPath);
   await mkdir(path.dirname(databasePath), { recursive: true });
 
   const copyOptions = { sourcePath: backupPath, destinationPath: databasePath, onProgress };
   return copyDatabase(copyOptions, async (temporaryPath) => {
+    // The check reads pages in random order, and the copy is in the page cache.
+    await withConnection(temporaryPath, assertValidBackup);
     await invalidateClientState(temporaryPath);
     // A service manager may have started the server during the copy.
     await assertNotInUse(databasePath);
     const archivePath = archiveDatabase(databasePath);
     renameSync(temporaryPath, databasePath);
     return { archivePath };
+  }).catch((cause) => {
+    throw new Error(`${backupPath} was not restored: ${cause.message}`, { cause });
   });
 }
