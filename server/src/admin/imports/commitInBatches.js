@@ -2,8 +2,8 @@ import { setTimeout as delay } from "node:timers/promises";
 
 const ROWS_PER_SLICE = 500;
 const TRANSACTION_BUDGET_MS = 40;
-// SQLite's busy handler polls at least every 25 ms during its first 128 ms, and slower after that.
-const MIN_PAUSE_MS = 25;
+// Spans several of the server's attempts to take the lock; see database/groupCommit.js.
+const MIN_PAUSE_MS = 10;
 
 /** The SQL condition that restricts a statement to the current slice of staged rows. */
 export const IS_IN_SLICE = "line IN (SELECT value FROM json_each(:lines))";
@@ -36,8 +36,8 @@ export async function commitInBatches(database, statements, { orderBy = "line", 
   while (writtenCount < lines.length) {
     const startTime = performance.now();
     writeBatch.immediate();
-    // On a slow disk the pause grows with the commit, so that the server keeps its share of time.
-    const pauseMs = Math.max(MIN_PAUSE_MS, (performance.now() - startTime) / 2);
+    // On an overloaded host the server retries late, so the pause grows with the commit time.
+    const pauseMs = Math.max(MIN_PAUSE_MS, (performance.now() - startTime) / 4);
     onProgress?.("Writing", writtenCount / lines.length);
     if (writtenCount < lines.length) await delay(pauseMs);
   }
