@@ -7,13 +7,14 @@ export const hasSpaceBeforeQuote = (field) => field[0] === " " && field.trimStar
 // papaparse does not report which fields were quoted.
 const isQuoted = (field, sourceText) => sourceText.includes(`"${field.replaceAll('"', '""')}"`);
 
-/** Where spaces are significant, unquoted ones could be either padding or part of the value. */
+/** In an unquoted field, these characters could belong to the value or come from the export. */
 function getVerbatimText(field, headerField, sourceText) {
-  const text = field.trim();
+  const text = field.normalize("NFC").replaceAll("\u00a0", " ").trim();
   if (field === text || isQuoted(field, sourceText)) return field;
   if (headerField.startsWith(" ") && field === ` ${text}`) return text;
   throw new FieldError(
-    "begins or ends with a space; remove the space, or quote the value to keep it",
+    "begins or ends with a space, or has a no-break space or a decomposed accent; " +
+      "correct it, or quote it to import it exactly",
   );
 }
 

@@ -78,6 +78,8 @@ describe("importAccounts", () => {
     ["other,C-9,secret12", 'line 3, column customer_id: no customer has the ID "C-9"'],
     ["other,C2,secret12", 'no customer has the ID "C2"; the closest is "C-2"'],
     ["other,C-2,secret12  ", "line 3, column password: the value begins or ends with a space"],
+    ["other,C-2,se\u0301cret12", "a decomposed accent"],
+    ["other,C-2,secret\u00a012", "a no-break space"],
     ["User,C-2,secret12", "line 3, column username: duplicate of line 2"],
     ["other,C-1,secret12", "line 3, column customer_id: duplicate of line 2"],
   ])("creates no account when a later row is %s", async (row, expectedMessage) => {
