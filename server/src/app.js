@@ -1,4 +1,3 @@
-import compression from "compression";
 import express from "express";
 import helmet from "helmet";
 
@@ -47,8 +46,6 @@ export function createApp(options) {
   const dependencies = createDependencies(options);
   const requestCount = options.config.rateLimitPerMinute;
   const limitMailRate = createRateLimit({ requestCount, windowSeconds: 3600 });
-  // Only for large responses: compressing a small one costs more time than it saves.
-  const compress = compression();
 
   const app = express();
   app.set("trust proxy", options.config.trustProxy);
@@ -76,9 +73,9 @@ export function createApp(options) {
   app.use("/ca-certificate", createCaCertificateRouter(dependencies));
   app.use("/credential-requests", limitMailRate, createCredentialRequestRouter(dependencies));
   app.use("/contact", limitMailRate, createContactRouter(dependencies));
-  app.use("/faq", compress, createFaqRouter(dependencies));
-  app.use("/access-points", compress, createAccessPointRouter(dependencies));
-  app.use(compress, createRouteRouter(dependencies));
+  app.use("/faq", createFaqRouter(dependencies));
+  app.use("/access-points", createAccessPointRouter(dependencies));
+  app.use(createRouteRouter(dependencies));
 
   app.use(refuseUnknownRoute, createErrorHandler(dependencies));
   return app;

@@ -116,6 +116,15 @@ describe("GET /access-points", () => {
     expect((await readPage({ cursor: cursor + suffix })).status).toBe(410);
   });
 
+  it("sends plain JSON to a client that does not accept gzip", async () => {
+    const { client } = await startFeed(["a"]);
+
+    const response = await client.get("/access-points").set("Accept-Encoding", "identity");
+
+    expect(response.headers["content-encoding"]).toBeUndefined();
+    expect(response.body.items).toMatchObject([{ id: "a" }]);
+  });
+
   it("compresses a large page", async () => {
     const { client } = await startFeed([..."abcdefghijkl"]);
 

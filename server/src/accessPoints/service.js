@@ -24,7 +24,7 @@ export function createAccessPointService({ database }) {
     return {
       items,
       deletedIds,
-      cursor: `${feed.epoch}.${lastRevision}`,
+      cursor: formatCursor({ epoch: feed.epoch, revision: lastRevision }),
       hasMore: lastRevision < feed.revision,
       updatedAt: feed.updatedAt === null ? null : formatTimestamp(feed.updatedAt),
       totalCount,
@@ -32,8 +32,15 @@ export function createAccessPointService({ database }) {
     };
   }
 
-  // One snapshot per page, since an import may commit between the queries.
-  return { getPage: database.transaction(getPage) };
+  return {
+    getLatestCursor: () => formatCursor(repository.getFeedState()),
+    // One snapshot per page, since an import may commit between the queries.
+    getPage: database.transaction(getPage),
+  };
+}
+
+function formatCursor({ epoch, revision }) {
+  return `${epoch}.${revision}`;
 }
 
 function parseCursor(cursor, feed) {

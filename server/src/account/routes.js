@@ -25,7 +25,7 @@ export function createAccountRouter(dependencies) {
   });
 
   router.get("/activity", (_request, response) => {
-    response.json(activityService.getActivity(response.locals.session.accountId));
+    response.type("json").send(activityService.getActivityJson(response.locals.session.accountId));
   });
 
   return router;

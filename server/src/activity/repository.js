@@ -2,7 +2,7 @@ import { formatTimestampSql } from "../database/sqlFragments.js";
 
 const MAX_ROW_COUNT = 50;
 
-// Each query returns one JSON array, which is faster to parse than rows are to convert.
+// Each query returns the text of one JSON array, which is faster than converting its rows.
 export function createActivityRepository(database) {
   const selectDevices = database.prepare(`
     SELECT json_group_array(json_object(
@@ -39,7 +39,7 @@ export function createActivityRepository(database) {
     )`);
 
   return {
-    listDevices: (criteria) => JSON.parse(selectDevices.get(criteria).json),
-    listNetworkSessions: (criteria) => JSON.parse(selectNetworkSessions.get(criteria).json),
+    getDevicesJson: (criteria) => selectDevices.get(criteria).json,
+    getNetworkSessionsJson: (criteria) => selectNetworkSessions.get(criteria).json,
   };
 }

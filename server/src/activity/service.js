@@ -10,14 +10,13 @@ export function createActivityService({ database, clock, config }) {
   const calendar = createCalendar(config.operatorTimeZone);
 
   return {
-    getActivity(accountId) {
+    getActivityJson(accountId) {
       const now = clock.now();
       const startDate = calendar.getDay(now).periodStarts.last30days.date;
       const activeSince = now - ACTIVITY_TIMEOUT_MS;
-      return {
-        devices: repository.listDevices({ accountId, startDate }),
-        networkSessions: repository.listNetworkSessions({ accountId, activeSince }),
-      };
+      const devicesJson = repository.getDevicesJson({ accountId, startDate });
+      const networkSessionsJson = repository.getNetworkSessionsJson({ accountId, activeSince });
+      return `{"devices":${devicesJson},"networkSessions":${networkSessionsJson}}`;
     },
   };
 }

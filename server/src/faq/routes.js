@@ -1,16 +1,20 @@
 import { Router } from "express";
 
+import { createCachedJsonSender } from "../http/cachedJsonSender.js";
 import { formatTimestamp } from "../lib/time.js";
 import { createFaqRepository } from "./repository.js";
 
 export function createFaqRouter({ database }) {
   const repository = createFaqRepository(database);
+  const sendCachedJson = createCachedJsonSender();
 
-  return Router().get("/", (_request, response) => {
-    const items = repository
-      .listItems()
-      .map((item) => ({ ...item, updatedAt: formatTimestamp(item.updatedAt) }));
-    const updateTimes = items.map((item) => item.updatedAt).sort();
-    response.json({ items, updatedAt: updateTimes.at(-1) ?? null });
+  return Router().get("/", async (_request, response) => {
+    const updateTime = repository.getUpdateTime();
+    await sendCachedJson(response, String(updateTime), () => ({
+      items: repository
+        .listItems()
+        .map((item) => ({ ...item, updatedAt: formatTimestamp(item.updatedAt) })),
+      updatedAt: updateTime === null ? null : formatTimestamp(updateTime),
+    }));
   });
 }

@@ -6,7 +6,9 @@ describe("GET /faq", () => {
   it("is empty before the first import", async () => {
     const { client } = await startTestServer();
 
-    expect((await client.get("/faq")).body).toEqual({ items: [], updatedAt: null });
+    const response = await client.get("/faq").set("Accept-Encoding", "identity");
+
+    expect(response.body).toEqual({ items: [], updatedAt: null });
   });
 
   it("lists newly imported items in order, with the time of the latest change", async () => {
