@@ -5,7 +5,7 @@ import { makeValidator } from "envalid";
 import { IANAZone } from "luxon";
 import proxyAddress from "proxy-addr";
 
-import { isValidEmail } from "./lib/identifiers.js";
+import { isValidEmail } from "./inputRules/email.js";
 
 const MIN_SECRET_LENGTH = 32;
 const MAX_SSID_BYTES = 32;

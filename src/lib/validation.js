@@ -1,20 +1,17 @@
-// These rules repeat the limits of server/openapi.yaml; tests/contract checks that the two agree.
+import { isValidEmail } from "../../server/src/inputRules/email";
+import { findPasswordViolation } from "../../server/src/inputRules/password";
+
+export { evaluatePasswordRules } from "../../server/src/inputRules/password";
 
 /**
  * @typedef {(value: any, formValues: object) => string | undefined} Validator Returns the key of
  *   a message in i18n/en/validation.json, or undefined if `value` is valid.
  */
 
+// The limits of server/openapi.yaml.
 const MAX_IDENTIFIER_LENGTH = 64;
 export const MAX_MESSAGE_LENGTH = 2000;
 const MIN_MESSAGE_LENGTH = 10;
-const MAX_EMAIL_LENGTH = 254;
-
-const DOMAIN_LABEL = "[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?";
-const EMAIL_PATTERN = new RegExp(
-  `^[\\w.!#$%&'*+/=?^\`{|}~-]+@${DOMAIN_LABEL}(?:\\.${DOMAIN_LABEL})+$`,
-  "i",
-);
 
 export function countCodePoints(text) {
   return [...text].length;
@@ -35,7 +32,7 @@ export function validateIdentifier(value) {
 export function validateEmail(value) {
   const email = value.trim();
   if (email === "") return "required";
-  return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email) ? undefined : "email";
+  return isValidEmail(email) ? undefined : "email";
 }
 
 /** @type {Validator} */
@@ -48,4 +45,16 @@ export function validateMessageBody(value) {
   const length = countCodePoints(value.trim());
   if (length < MIN_MESSAGE_LENGTH) return "messageTooShort";
   return length > MAX_MESSAGE_LENGTH ? "messageTooLong" : undefined;
+}
+
+/** @type {Validator} */
+export function validateNewPassword(newPassword, { currentPassword }) {
+  if (newPassword === "") return "required";
+  const violation = findPasswordViolation(newPassword, currentPassword);
+  return violation ? `newPassword.${violation.ruleName}` : undefined;
+}
+
+/** @type {Validator} */
+export function validatePasswordConfirmation(confirmation, { newPassword }) {
+  return confirmation === newPassword ? validateRequired(confirmation) : "passwordMismatch";
 }

@@ -2,6 +2,8 @@ import {
   validateEmail,
   validateIdentifier,
   validateMessageBody,
+  validateNewPassword,
+  validatePasswordConfirmation,
   validateRequired,
 } from "./validation";
 
@@ -36,4 +38,23 @@ it.each([
   ["2001 characters", "x".repeat(2001), "messageTooLong"],
 ])("validates a message of %s", (_description, value, expected) => {
   expect(validateMessageBody(value)).toBe(expected);
+});
+
+it.each([
+  ["abc12345", undefined],
+  ["", "required"],
+  ["abc1234", "newPassword.hasValidLength"],
+  [`a1${"📶".repeat(60)}`, "newPassword.fitsByteLimit"],
+  ["abc\t12345", "newPassword.isPrintable"],
+  ["abcdefgh", "newPassword.hasLetterAndDigit"],
+  ["current123", "newPassword.isDifferent"],
+])("validates the new password %p as %p", (newPassword, expected) => {
+  expect(validateNewPassword(newPassword, { currentPassword: "current123" })).toBe(expected);
+});
+
+it.each([
+  ["abc12345", undefined],
+  ["abc12345 ", "passwordMismatch"],
+])("validates the confirmation %p as %p", (confirmation, expected) => {
+  expect(validatePasswordConfirmation(confirmation, { newPassword: "abc12345" })).toBe(expected);
 });

@@ -110,7 +110,7 @@ describe("POST /account/password", () => {
     expect(response.body).toMatchObject({
       status: 400,
       code: "invalid_password",
-      detail: "newPassword must contain a digit.",
+      detail: "newPassword must contain a letter and a digit.",
     });
   });
 

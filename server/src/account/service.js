@@ -1,8 +1,8 @@
 import { createWrongPasswordError } from "../auth/passwordConfirmation.js";
 import { hashPassword } from "../auth/passwordHash.js";
 import { HttpError } from "../http/HttpError.js";
+import { findPasswordViolation } from "../inputRules/password.js";
 import { createOutbox, MailKind } from "../mail/outbox.js";
-import { findPasswordViolation } from "./passwordRules.js";
 import { createAccountRepository } from "./repository.js";
 
 export function createAccountService(dependencies) {
@@ -25,7 +25,9 @@ export function createAccountService(dependencies) {
     /** @returns {Promise<number>} the new `passwordChangedAt` */
     async changePassword(session, { currentPassword, newPassword }) {
       const violation = findPasswordViolation(newPassword, currentPassword);
-      if (violation) throw new HttpError(400, "invalid_password", `newPassword ${violation}.`);
+      if (violation) {
+        throw new HttpError(400, "invalid_password", `newPassword ${violation.description}.`);
+      }
 
       const account = await confirmPassword(session, currentPassword);
       const passwordHash = await hashQueue.runTask(() => hashPassword(newPassword));

@@ -3,7 +3,7 @@ import path from "node:path";
 import express from "express";
 import OpenApiValidator from "express-openapi-validator";
 
-import { isValidEmail } from "../lib/identifiers.js";
+import { isValidEmail } from "../inputRules/email.js";
 
 /** Returns the middleware that parses each request and checks it against openapi.yaml. */
 export function createRequestValidation({ validateResponses }) {

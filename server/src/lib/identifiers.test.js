@@ -1,12 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import {
-  isValidEmail,
-  normalizeCustomerRef,
-  normalizeUsername,
-  parseMacAddress,
-} from "./identifiers.js";
+import { normalizeCustomerRef, normalizeUsername, parseMacAddress } from "./identifiers.js";
 
 describe("normalizeUsername", () => {
   it("composes accents, so that keyboards agree", () => {
@@ -35,18 +30,5 @@ describe("parseMacAddress", () => {
 
   it.each(["", "da-a1-19", "192.0.2.1", "zz-a1-19-5e-7c-42"])("returns null for %j", (text) => {
     expect(parseMacAddress(text)).toBeNull();
-  });
-});
-
-describe("isValidEmail", () => {
-  it.each([
-    [true, "first.last+wifi@mail.example.com"],
-    [false, "user@localhost"],
-    [false, "user@example.com\n"],
-    [false, "user@-example.com"],
-    [false, "two words@example.com"],
-    [false, `${"x".repeat(243)}@example.com`],
-  ])("returns %s for %j", (expected, email) => {
-    expect(isValidEmail(email)).toBe(expected);
   });
 });

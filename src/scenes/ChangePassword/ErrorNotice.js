@@ -18,11 +18,5 @@ export function ErrorNotice({ error }) {
     );
   }
 
-  const isRefused = error.code === "invalid_password";
-  return (
-    <Notice
-      tone="error"
-      title={isRefused ? t("validation.passwordRefused") : getErrorMessage(error)}
-    />
-  );
+  return <Notice tone="error" title={getErrorMessage(error)} />;
 }

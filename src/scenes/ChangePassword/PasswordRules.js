@@ -4,8 +4,11 @@ import { View } from "react-native";
 
 import { Icon } from "~/components/Icon";
 import { Text } from "~/components/Text";
-import { evaluatePasswordRules } from "~/lib/passwordRules";
+import { evaluatePasswordRules } from "~/lib/validation";
 import { defineStyles } from "~/theme";
+
+// The other rules are rarely broken, and appear only as errors.
+const LISTED_RULE_NAMES = ["hasValidLength", "hasLetterAndDigit", "isDifferent"];
 
 function Rule({ name, isMet }) {
   const { t } = useTranslation("translation", { keyPrefix: "changePassword" });
@@ -30,12 +33,13 @@ function Rule({ name, isMet }) {
 /** Shows, as the user types, which rules the new password meets. */
 export function PasswordRules({ form }) {
   const styles = useStyles();
-  const results = evaluatePasswordRules(useWatch({ control: form.control }));
+  const { newPassword, currentPassword } = useWatch({ control: form.control });
+  const results = evaluatePasswordRules(newPassword, currentPassword);
 
   return (
     <View style={styles.rules}>
-      {Object.entries(results).map(([name, isMet]) => (
-        <Rule key={name} name={name} isMet={isMet} />
+      {LISTED_RULE_NAMES.map((name) => (
+        <Rule key={name} name={name} isMet={newPassword !== "" && results[name]} />
       ))}
     </View>
   );

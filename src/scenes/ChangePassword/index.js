@@ -8,7 +8,7 @@ import { Text } from "~/components/Text";
 import { PasswordField } from "~/containers/PasswordField";
 import { PasswordLockNotice } from "~/containers/PasswordLockNotice";
 import { usePasswordSubmission } from "~/hooks/usePasswordSubmission";
-import { validateNewPassword, validatePasswordConfirmation } from "~/lib/passwordRules";
+import { validateNewPassword, validatePasswordConfirmation } from "~/lib/validation";
 
 import { ErrorNotice } from "./ErrorNotice";
 import { PasswordRules } from "./PasswordRules";

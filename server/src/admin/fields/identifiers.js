@@ -1,5 +1,6 @@
-import { MAX_PASSWORD_BYTES } from "../../account/passwordRules.js";
-import { isValidEmail, normalizeUsername } from "../../lib/identifiers.js";
+import { isValidEmail } from "../../inputRules/email.js";
+import { MAX_PASSWORD_BYTES } from "../../inputRules/password.js";
+import { normalizeUsername } from "../../lib/identifiers.js";
 import { FieldError } from "./FieldError.js";
 import { assertNotScientificNotation } from "./numbers.js";
 import { parseText } from "./text.js";
