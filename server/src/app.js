@@ -19,6 +19,7 @@ import { createGroupCommit } from "./database/groupCommit.js";
 import { createFaqRouter } from "./faq/routes.js";
 import { createHealthRouter } from "./health/routes.js";
 import { createErrorHandler, refuseUnknownRoute } from "./http/errorHandler.js";
+import { createJsonTextSender } from "./http/jsonTextSender.js";
 import { createPacing } from "./http/pacing.js";
 import { createRateLimit } from "./http/rateLimit.js";
 import { createRequestLogger } from "./http/requestLogger.js";
@@ -53,7 +54,7 @@ export function createApp(options) {
   app.disable("x-powered-by");
 
   app.use(helmet(), disableCaching);
-  // Ahead of the rate limit: every phone behind a hotspot's address polls it to detect internet access.
+  // Ahead of the rate limit: every iPhone behind a hotspot's address polls it to detect internet access.
   app.use("/health", createHealthRouter(dependencies));
 
   app.use(createRequestLogger(dependencies), createCallerIdentification(dependencies));
@@ -89,6 +90,7 @@ function createDependencies({ hashQueue = createHashQueue(), validateResponses, 
     passwordService,
     confirmPassword: createPasswordConfirmation({ ...base, passwordService }),
     sessionService: createSessionService(base),
+    sendJsonText: createJsonTextSender({ validateResponses }),
     validateRequest: createRequestValidation({ validateResponses }),
   };
 }

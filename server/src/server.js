@@ -10,17 +10,12 @@ import { createMailer } from "./mail/mailer.js";
 
 const MEMORY_MAP_BYTES = 2 * 1024 ** 3;
 
-const MAX_MAPPED_BYTES = 2 * 1024 ** 3;
-
 async function runServer() {
   const config = loadConfig(process.env);
   const logger = createLogger(config);
   const database = await openDatabase(config.databasePath);
   // Without a memory map, each lookup in a large database costs several read system calls.
   database.pragma(`mmap_size = ${MEMORY_MAP_BYTES}`);
-  // Reads pages from the operating system's cache without copying them, which keeps a large
-  // database about as fast as a small one.
-  database.pragma(`mmap_size = ${MAX_MAPPED_BYTES}`);
   const mailer = createMailer(config);
   const dependencies = { database, mailer, clock: Date, config, logger };
   const scheduler = createScheduler(dependencies);

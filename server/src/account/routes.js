@@ -25,7 +25,8 @@ export function createAccountRouter(dependencies) {
   });
 
   router.get("/activity", (_request, response) => {
-    response.type("json").send(activityService.getActivityJson(response.locals.session.accountId));
+    const { accountId } = response.locals.session;
+    dependencies.sendJsonText(response, activityService.getActivityJson(accountId));
   });
 
   return router;

@@ -5,7 +5,7 @@ import { formatTimestamp } from "../lib/time.js";
 import { createCalendar } from "./calendar.js";
 import { createUsageRepository } from "./repository.js";
 
-export function createUsageRouter({ database, clock, config }) {
+export function createUsageRouter({ database, clock, config, sendJsonText }) {
   const repository = createUsageRepository(database);
   const calendar = createCalendar(config.operatorTimeZone);
   const router = Router();
@@ -15,17 +15,14 @@ export function createUsageRouter({ database, clock, config }) {
     const now = clock.now();
     const today = calendar.getDay(now);
     const periodStart = today.periodStarts[request.query.period ?? "month"];
-    const dailyUsage = repository.listDailyUsage(accountId, periodStart.date, today.date);
-
-    response.json({
-      periodStart: periodStart.date,
-      periodEnd: today.date,
-      bytesDown: dailyUsage.reduce((sum, day) => sum + day.bytesDown, 0),
-      bytesUp: dailyUsage.reduce((sum, day) => sum + day.bytesUp, 0),
-      sessionCount: repository.countNetworkSessions(accountId, periodStart.startsAt),
+    const usageJson = repository.getHotspotUsageJson({
+      accountId,
+      startDate: periodStart.date,
+      startsAt: periodStart.startsAt,
+      endDate: today.date,
       fetchedAt: formatTimestamp(now),
-      dailyUsage,
     });
+    sendJsonText(response, usageJson);
   });
 
   router.get("/mobile", (_request, response) => {
