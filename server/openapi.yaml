@@ -428,6 +428,7 @@ components:
             - distance_too_long
             - no_path
             - password_locked
+            - credential_request_limit
             - rate_limited
             - internal_error
             - overloaded

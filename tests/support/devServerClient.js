@@ -29,6 +29,8 @@ export function createDevServerClient() {
     httpConfig,
     logIn,
     createCustomer: (options = {}) => postUnscoped("/dev/customers", options),
+    requestCredentials: ({ customerId, email }) =>
+      postUnscoped("/credential-requests", { customerRef: customerId, email, consent: true }),
     revokeSessions: ({ username }) => postUnscoped("/dev/session-revocations", { username }),
     authenticateOnNetwork: ({ username, password, macAddress }) =>
       postUnscoped("/dev/network-authentications", { username, password, macAddress }),

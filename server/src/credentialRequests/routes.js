@@ -17,7 +17,11 @@ export function createCredentialRequestRouter({ database, commit, clock }) {
     const requestTimes = repository.listRequestTimes(customerRefKey, now - DAY_MS);
     if (requestTimes.length >= MAX_REQUESTS_PER_DAY) {
       const detail = `The limit is ${MAX_REQUESTS_PER_DAY} requests per customerRef in 24 hours.`;
-      throw createRateLimitError(detail, requestTimes[0] + DAY_MS - now);
+      throw createRateLimitError(
+        detail,
+        requestTimes[0] + DAY_MS - now,
+        "credential_request_limit",
+      );
     }
     repository.insertRequest({ customerRefKey, email, now });
   }

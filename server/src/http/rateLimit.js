@@ -12,9 +12,9 @@ export function getClientAddress(request) {
   return address.kind() === "ipv4" ? address.toString() : address.parts.slice(0, 4).join(":");
 }
 
-export function createRateLimitError(detail, retryAfterMs) {
+export function createRateLimitError(detail, retryAfterMs, code = "rate_limited") {
   const retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / SECOND_MS));
-  return new HttpError(429, "rate_limited", detail, { retryAfterSeconds });
+  return new HttpError(429, code, detail, { retryAfterSeconds });
 }
 
 /** Limits requests per account when signed in, otherwise per address. FreeRADIUS is exempt. */

@@ -18,15 +18,32 @@ it.each(["Required", "Enter a valid email address", "Tick the box to continue"])
   },
 );
 
-it.each([
-  ["an unknown customer", []],
-  ["a request over the daily limit", [{ type: "respond", path: PATH, status: 429 }]],
-])("shows the neutral message for %s", async (_description, faults) => {
-  await launchApp({ faults });
+it("shows the neutral message for an unknown customer", async () => {
+  await launchApp();
 
   await submitCredentialRequest(UNKNOWN_CUSTOMER);
 
   expect(await screen.findByText(/^If the details match a customer/)).toBeOnTheScreen();
+});
+
+it("shows the neutral message for the fourth request of a day", async () => {
+  const { server } = await launchApp();
+  const customer = await server.createCustomer();
+  await Promise.all([customer, customer, customer].map(server.requestCredentials));
+
+  await submitCredentialRequest(customer);
+
+  expect(await screen.findByText(/^If the details match a customer/)).toBeOnTheScreen();
+});
+
+it("shows an error when the address's rate limit refuses the request", async () => {
+  await launchApp({
+    faults: [{ type: "respond", path: PATH, status: 429, body: { code: "rate_limited" } }],
+  });
+
+  await submitCredentialRequest(UNKNOWN_CUSTOMER);
+
+  expect(await screen.findByText(/^Too many attempts/)).toBeOnTheScreen();
 });
 
 it("never repeats the request after a dropped connection", async () => {

@@ -31,9 +31,9 @@ export function RequestCredentialsScene({ navigation }) {
       });
     } catch (requestError) {
       // The daily limit gets the same neutral reply as an accepted request.
-      if (requestError.status !== 429) throw requestError;
+      if (requestError.code !== "credential_request_limit") throw requestError;
     }
-    navigation.popTo("Welcome", { hasRequestedCredentials: true });
+    if (navigation.isFocused()) navigation.popTo("Welcome", { hasRequestedCredentials: true });
   }
 
   const { submitForm, isSubmitting, error } = useSubmission(form, requestCredentials);
