@@ -7,7 +7,8 @@ import { useIsOnline } from "~/hooks/storeState";
 /** Keeps the device status store and React Query informed of the network and of app resumes. */
 export function useDeviceSubscriptions() {
   const { appLifecycle, networkMonitor } = useServices();
-  const { handleNetworkChange, refreshStatus } = useStores().deviceStatus.getState();
+  const { handleNetworkChange, handleSuspension, refreshStatus } =
+    useStores().deviceStatus.getState();
   const isOnline = useIsOnline();
 
   useEffect(() => {
@@ -19,8 +20,9 @@ export function useDeviceSubscriptions() {
     return appLifecycle.subscribe((isActive) => {
       focusManager.setFocused(isActive);
       if (isActive) refreshStatus();
+      else handleSuspension();
     });
-  }, [appLifecycle, refreshStatus]);
+  }, [appLifecycle, handleSuspension, refreshStatus]);
 
   useEffect(() => {
     onlineManager.setOnline(isOnline !== false);

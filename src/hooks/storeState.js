@@ -1,13 +1,8 @@
 import { useStore } from "zustand";
 
-import { isNetworkOnline } from "~/lib/connectionStatus";
+import { findLocationProblem, isNetworkOnline } from "~/lib/connectionStatus";
 
 import { useStores } from "./runtime";
-
-/** @returns {import("~/stores/session").Session | null} */
-export function useSession() {
-  return useStore(useStores().session, (state) => state.session);
-}
 
 /** @returns {string | null} Null while signed out. */
 export function useUsername() {
@@ -25,4 +20,18 @@ export function useDeviceStatus() {
 /** @returns {boolean | null} Null until the network state has been read. */
 export function useIsOnline() {
   return useStore(useStores().deviceStatus, ({ network }) => network && isNetworkOnline(network));
+}
+
+/** @returns {import("~/lib/connectionStatus").LocationProblem | null} */
+export function useLocationProblem() {
+  return useStore(
+    useStores().deviceStatus,
+    ({ locationAccess }) => locationAccess && findLocationProblem(locationAccess),
+  );
+}
+
+/** The answer of wizard step 2 or, until it is given, whether the account has a mobile line. */
+export function useHasOperatorSim() {
+  const session = useStore(useStores().session, (state) => state.session);
+  return useDeviceSetup().hasOperatorSim ?? session.hasOperatorSim;
 }

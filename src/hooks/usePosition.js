@@ -2,21 +2,12 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
-import { findLocationProblem } from "~/lib/connectionStatus";
-
 import { useStores } from "./runtime";
-
-/** @returns {import("~/lib/connectionStatus").LocationProblem | null} */
-export function useLocationProblem() {
-  return useStore(
-    useStores().deviceStatus,
-    ({ locationAccess }) => locationAccess && findLocationProblem(locationAccess),
-  );
-}
+import { useLocationProblem } from "./storeState";
 
 /**
  * Returns the last known position and refreshes it while the screen has the focus: once, or
- * continuously with `isWatched`. An approximate position is too coarse for walking distances.
+ * continuously with `isWatched`. Distances need a position that is precise and can be refreshed.
  *
  * @returns {{ position: import("~/device/types").Position | null, hasDistances: boolean }}
  */
@@ -34,6 +25,6 @@ export function usePosition({ isWatched = false } = {}) {
     return isWatched ? watchPosition() : undefined;
   }, [isFocused, isWatched, locationAccess, stores]);
 
-  const isApproximate = useLocationProblem() === "approximateLocation";
-  return { position, hasDistances: position !== null && !isApproximate };
+  const hasPreciseAccess = useLocationProblem() === null;
+  return { position, hasDistances: position !== null && hasPreciseAccess };
 }

@@ -7,6 +7,11 @@ export function getTotalBytes({ bytesDown, bytesUp }) {
   return bytesDown + bytesUp;
 }
 
+/** False for figures that were cached in an earlier month than that of `now`. */
+export function isFromCurrentMonth({ fetchedAt }, now) {
+  return !dayjs(fetchedAt).isBefore(now, "month");
+}
+
 /**
  * @param {{ usedBytes: number, allowanceBytes: number | null }} mobileUsage
  * @returns {{ percent: number, remainingBytes: number, isNearLimit: boolean } | null} Null

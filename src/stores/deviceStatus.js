@@ -2,6 +2,9 @@ import { createStore } from "zustand/vanilla";
 
 /** The network and the permissions, as last read. Each is null until the first read finishes. */
 export function createDeviceStatusStore({ networkMonitor, location, notifications }) {
+  // False while the app is suspended: a change that is reported on resume happened at any time.
+  let isObserving = false;
+
   return createStore((set, get) => ({
     /** @type {import("~/device/types").NetworkState | null} */
     network: null,
@@ -18,9 +21,13 @@ export function createDeviceStatusStore({ networkMonitor, location, notification
         set({ network });
         return;
       }
-      // An SSID that only became readable was joined at an unknown time.
-      const wasSsidKnown = previous && (previous.ssid !== null || !previous.isWifiConnected);
-      set({ network, joinedAt: wasSsidKnown ? Date.now() : null });
+      // An SSID that only became readable was joined at an unknown time as well.
+      const isNewConnection = isObserving && (previous.ssid !== null || !previous.isWifiConnected);
+      set({ network, joinedAt: isNewConnection ? Date.now() : null });
+    },
+
+    handleSuspension() {
+      isObserving = false;
     },
 
     async refreshStatus() {
@@ -32,6 +39,7 @@ export function createDeviceStatusStore({ networkMonitor, location, notification
       const network = await networkMonitor.getState();
       const joinedAt = get().network?.ssid === network.ssid ? get().joinedAt : null;
       set({ network, joinedAt, locationAccess, notificationPermission });
+      isObserving = true;
     },
   }));
 }

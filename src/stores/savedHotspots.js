@@ -16,7 +16,7 @@ export function createSavedHotspotStore({ keyValueStorage }) {
             ? savedIds.filter((id) => id !== accessPointId)
             : [...savedIds, accessPointId],
         })),
-      reset: () => set({ savedIds: [] }),
+      clearSavedHotspots: () => set({ savedIds: [] }),
     }),
   );
 }

@@ -5,6 +5,7 @@ import { SECURE_STORAGE_KEYS, STORAGE_KEYS } from "~/storage/storageKeys";
 
 import {
   advanceClock,
+  createMobileCustomerOptions,
   CUSTOMER_WITH_USAGE,
   installFakeClock,
   launchApp,
@@ -101,6 +102,19 @@ describe("cache age", () => {
     await app.relaunch({ isAirplaneMode: true });
 
     expect(getMonthTotal().queryByText("This month")).toBeNull();
+  });
+
+  it("does not apply the allowance to the mobile usage of an earlier month", async () => {
+    installFakeClock();
+    const app = await launchSignedInApp({ customer: createMobileCustomerOptions(5, 5) });
+    await waitUntilCached(app, "mobileUsage");
+    skipTime(32 * DAY_MS);
+
+    await app.relaunch({ isAirplaneMode: true });
+
+    expect(screen.getByTestId("home-mobile-card")).toHaveTextContent(
+      /^Mobile data5\.0 GBused in \w+$/,
+    );
   });
 
   it("does not refresh usage that is 14 minutes old", async () => {

@@ -4,6 +4,7 @@ import {
   continueToInstallStep,
   CUSTOMER_WITH_USAGE,
   describeOnPlatform,
+  findField,
   installProfile,
   launchSignedInApp,
   launchWizard,
@@ -11,6 +12,7 @@ import {
   openAccountLink,
   openTab,
   pressButton,
+  pressControl,
   pullToRefresh,
   signIn,
   signOut,
@@ -77,8 +79,17 @@ describe("sign-out", () => {
     await waitFor(async () => expect(await server.countRequests("/auth/logout")).toBe(1));
   });
 
-  it("works offline and leaves the profile installed", async () => {
+  it("works offline", async () => {
     const app = await launchSignedInApp({ deviceState: { isAirplaneMode: true } });
+    await signOut();
+
+    await app.relaunch();
+
+    expect(screen.getByText("Your Wi-Fi, all over town")).toBeOnTheScreen();
+  });
+
+  it("leaves the profile installed", async () => {
+    const app = await launchSignedInApp();
 
     await signOut();
 
@@ -134,6 +145,18 @@ describe("a second account on the device", () => {
     expect(screen.queryByText("A private question about my bill")).toBeNull();
   });
 
+  it("never sees the first account's saved hotspots", async () => {
+    const app = await launchSignedInApp();
+    await pressButton(/Nearest hotspot/);
+    await pressButton("Save hotspot");
+    await switchAccount(app);
+    await openTab("Coverage");
+
+    await pressControl("checkbox", "Saved");
+
+    expect(screen.getByText("No saved hotspots yet")).toBeOnTheScreen();
+  });
+
   describeOnPlatform("android", () => {
     it("removes the first account's suggestion", async () => {
       const app = await launchSignedInApp();
@@ -156,6 +179,18 @@ it("keeps the setup of a session that outlived a reinstallation of the app", asy
   await signIn(app.customer);
 
   expect(await screen.findByText("Step 2 of 4")).toBeOnTheScreen();
+});
+
+it("does not keep the password of a sign-in on a configured device", async () => {
+  const { customer } = await launchSignedInApp();
+  await signOut();
+  await signIn(customer);
+
+  await openAccountLink("Redo setup");
+  await pressButton("Continue");
+  await pressButton("Continue");
+
+  expect(await findField("Password")).toHaveDisplayValue("");
 });
 
 it("never stores the password or the profile link", async () => {

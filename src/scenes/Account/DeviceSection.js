@@ -6,7 +6,7 @@ import { ListCard } from "~/components/ListCard";
 import { ListRow } from "~/components/ListRow";
 import { StatusChip } from "~/components/StatusChip";
 import { Text } from "~/components/Text";
-import { useDeviceSetup, useSession } from "~/hooks/storeState";
+import { useDeviceSetup, useHasOperatorSim } from "~/hooks/storeState";
 import { isSetupUnfinished } from "~/stores/deviceSetup";
 
 import { RemoveProfileRow } from "./RemoveProfileRow";
@@ -21,8 +21,8 @@ const SETUP_STATE_APPEARANCES = {
 export function DeviceSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const session = useSession();
-  const { setupState, hasOperatorSim } = useDeviceSetup();
+  const hasOperatorSim = useHasOperatorSim();
+  const { setupState } = useDeviceSetup();
   const hasProfile = !isSetupUnfinished(setupState);
 
   return (
@@ -44,7 +44,7 @@ export function DeviceSection() {
         title={t("account.operatorSim")}
         trailing={
           <Text variant="secondary" color="onSurfaceVariant">
-            {t((hasOperatorSim ?? session.hasOperatorSim) ? "account.yes" : "account.no")}
+            {t(hasOperatorSim ? "account.yes" : "account.no")}
           </Text>
         }
       />

@@ -56,7 +56,7 @@ export function HotspotBrowser({ index, position, hasDistances, routeParams }) {
       style={styles.scene}
       onLayout={(event) => setSceneHeight(event.nativeEvent.layout.height)}
     >
-      {mapStatus.isAvailable && (
+      {mapStatus.isMounted && (
         <ErrorBoundary FallbackComponent={EmptyFallback} onError={mapStatus.markFailed}>
           <CoverageMap
             {...layerProps}

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "~/components/Notice";
-import { useDeviceStatus } from "~/hooks/storeState";
+import { useDeviceStatus, useLocationProblem } from "~/hooks/storeState";
 import { usePermissionRequests } from "~/hooks/usePermissionRequests";
-import { useLocationProblem } from "~/hooks/usePosition";
 
 /** Explains why there is no precise position, and offers the remedy. Takes the props of Notice. */
 export function LocationNotice(props) {

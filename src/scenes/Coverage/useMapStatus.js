@@ -26,6 +26,8 @@ export function useMapStatus() {
   return {
     status,
     isAvailable: status === "loading" || status === "loaded",
+    // On Android, a map that is detached before it is ready never draws markers again.
+    isMounted: status === "loaded" || (status === "loading" && isFocused),
     markLoaded: useCallback(() => setStatus("loaded"), []),
     markFailed: () => setStatus("failed"),
     retryLoading: () => setStatus("loading"),

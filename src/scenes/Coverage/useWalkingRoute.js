@@ -2,7 +2,7 @@ import polyline from "@mapbox/polyline";
 import { useEffect, useState } from "react";
 
 import { useApi, useStores } from "~/hooks/runtime";
-import { useLocationProblem } from "~/hooks/usePosition";
+import { useLocationProblem } from "~/hooks/storeState";
 
 /**
  * Fetches a route for each new `request` object. Routes stay out of the query cache, which is

@@ -1,11 +1,10 @@
-import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { EmptyState } from "~/components/EmptyState";
 import { Text } from "~/components/Text";
 import { formatMonthName } from "~/i18n/formatTime";
-import { getTotalBytes } from "~/lib/usage";
+import { getTotalBytes, isFromCurrentMonth } from "~/lib/usage";
 import { defineStyles } from "~/theme";
 
 import { UsageChart } from "./UsageChart";
@@ -38,9 +37,9 @@ export function HotspotFigures({ month, last30Days, now }) {
     );
   }
 
-  // Figures cached in an earlier month must not be called "This month".
-  const isCurrent = dayjs(month.fetchedAt).isSame(now, "month");
-  const monthLabel = isCurrent ? t("home.thisMonth") : formatMonthName(month.periodStart);
+  const monthLabel = isFromCurrentMonth(month, now)
+    ? t("home.thisMonth")
+    : formatMonthName(month.periodStart);
 
   return (
     <>

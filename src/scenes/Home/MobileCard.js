@@ -5,7 +5,8 @@ import { StatusChip } from "~/components/StatusChip";
 import { CacheBadge } from "~/containers/CacheBadge";
 import { QueryFallback } from "~/containers/QueryFallback";
 import { useHotspotUsageQuery, useMobileUsageQuery } from "~/hooks/queries";
-import { getAllowanceStatus } from "~/lib/usage";
+import { useNow } from "~/hooks/useNow";
+import { getAllowanceStatus, isFromCurrentMonth } from "~/lib/usage";
 import { defineStyles } from "~/theme";
 
 import { MobileFigures } from "./MobileFigures";
@@ -15,9 +16,11 @@ export function MobileCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const query = useMobileUsageQuery();
-  // When both refreshes fail, the hotspot card's badge speaks for the screen.
+  // When both refreshes fail, only the hotspot card shows the badge.
   const isOnlyFailure = !useHotspotUsageQuery().isError && query.isError;
-  const allowance = query.data?.measuredAt ? getAllowanceStatus(query.data) : null;
+  const now = useNow();
+  const hasCurrentFigures = query.data?.measuredAt && isFromCurrentMonth(query.data, now);
+  const allowance = hasCurrentFigures ? getAllowanceStatus(query.data) : null;
 
   const percentChip = allowance && (
     <StatusChip

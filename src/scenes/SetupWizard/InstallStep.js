@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useServices, useStores } from "~/hooks/runtime";
-import { useDeviceSetup, useSession } from "~/hooks/storeState";
+import { useDeviceSetup, useHasOperatorSim } from "~/hooks/storeState";
 
 import { HandOffConfirmation } from "./HandOffConfirmation";
 import { InstallFailure } from "./InstallFailure";
@@ -22,7 +22,7 @@ export function InstallStep({ wizard }) {
   const navigation = useNavigation();
   const { profileInstaller } = useServices();
   const { setupPassword } = useStores();
-  const session = useSession();
+  const hasOperatorSim = useHasOperatorSim();
   const deviceSetup = useDeviceSetup();
   const { unconfirmedProfile } = deviceSetup;
   const [attempt, setAttempt] = useState(
@@ -31,7 +31,7 @@ export function InstallStep({ wizard }) {
 
   function completeSetup(profile, outcome) {
     // Step 2 was skipped if a password change led here before the first setup.
-    deviceSetup.setHasOperatorSim(deviceSetup.hasOperatorSim ?? session.hasOperatorSim);
+    deviceSetup.setHasOperatorSim(hasOperatorSim);
     deviceSetup.markConfigured(profile);
     setupPassword.getState().clearPassword();
     // The user can leave the wizard while the installation is running.
@@ -41,8 +41,10 @@ export function InstallStep({ wizard }) {
   }
 
   async function installProfile(profile) {
+    // Stored first: iOS can close the app while the user is in Settings and `install` is pending.
+    if (profile.downloadUrl) deviceSetup.setUnconfirmedProfile(profile);
     const outcome = await profileInstaller.install(profile);
-    if (outcome === "handed_off") deviceSetup.setUnconfirmedProfile(profile);
+    if (outcome !== "handed_off") deviceSetup.setUnconfirmedProfile(null);
 
     if (outcome === "approved" || outcome === "pending") completeSetup(profile, outcome);
     else setAttempt({ outcome, profile });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Intro } from "~/components/Intro";
 import { useAccountQuery } from "~/hooks/queries";
-import { useDeviceSetup, useSession } from "~/hooks/storeState";
+import { useDeviceSetup, useHasOperatorSim } from "~/hooks/storeState";
 import { useSetupLabels } from "~/hooks/useSetupLabels";
 
 import { ChoiceGroup } from "./ChoiceGroup";
@@ -18,10 +18,9 @@ function describeMobileLine(t, account) {
 export function SimStep({ wizard }) {
   const { t } = useTranslation();
   const labels = useSetupLabels();
-  const session = useSession();
   const account = useAccountQuery().data;
-  const { hasOperatorSim, setHasOperatorSim } = useDeviceSetup();
-  const [answer, setAnswer] = useState(hasOperatorSim ?? session.hasOperatorSim);
+  const { setHasOperatorSim } = useDeviceSetup();
+  const [answer, setAnswer] = useState(useHasOperatorSim());
 
   const choices = [
     {

@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import {
   continueToInstallStep,
+  createDevServerClient,
   describeOnPlatform,
   getStoredSetupState,
   installProfile,
@@ -43,6 +44,28 @@ it("shows an error when offline", async () => {
   await pressInstallButton();
 
   expect(await screen.findByText("No connection; try again")).toBeOnTheScreen();
+});
+
+it("installs nothing if the user leaves before the profile arrives", async () => {
+  const server = createDevServerClient();
+  const adapter = jest.fn(server.httpConfig.adapter);
+  const app = await launchWizard({
+    server,
+    services: { httpConfig: { ...server.httpConfig, adapter } },
+  });
+  await continueToInstallStep();
+  let sendResponse;
+  adapter.mockImplementationOnce(async (config) => {
+    const response = await server.httpConfig.adapter(config);
+    return new Promise((resolve) => (sendResponse = () => resolve(response)));
+  });
+  await pressInstallButton();
+  await waitFor(() => expect(sendResponse).toBeDefined());
+  await pressButton("Not now");
+
+  await act(async () => sendResponse());
+
+  expect(app.getDeviceState().installedProfile).toBeNull();
 });
 
 describe("permissions", () => {
@@ -125,8 +148,11 @@ describeOnPlatform("ios", () => {
   });
 
   it("accepts the confirmation after iOS closed the app meanwhile", async () => {
-    const app = await attemptInstallation();
-    await screen.findByText("Finish in Settings");
+    const app = await launchInstallStep();
+    const install = jest.spyOn(app.services.profileInstaller, "install");
+    install.mockReturnValue(new Promise(() => {}));
+    await pressInstallButton();
+    await waitFor(() => expect(install).toHaveBeenCalled());
     await app.relaunch();
 
     await pressButton("I’ve installed it");

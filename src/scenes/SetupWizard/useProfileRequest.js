@@ -1,3 +1,5 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
 import { useForm } from "react-hook-form";
 
 import { useApi, useServices, useStores } from "~/hooks/runtime";
@@ -17,10 +19,20 @@ export function useProfileRequest(onProfile) {
     defaultValues: { username: useUsername(), password: setupPassword.password ?? "" },
   });
 
+  const isStepVisibleRef = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      isStepVisibleRef.current = true;
+      return () => {
+        isStepVisibleRef.current = false;
+      };
+    }, []),
+  );
+
   async function requestProfile({ password }) {
     const profile = await api.createWifiProfile({ platform, password });
     setupPassword.setPassword(password);
-    await onProfile({ ...profile, password });
+    if (isStepVisibleRef.current) await onProfile({ ...profile, password });
   }
 
   const { defaultValues, errors, isDirty } = form.formState;

@@ -12,7 +12,7 @@ export function useSignIn() {
 
   async function discardPreviousAccount() {
     removeAccountQueries(queryClient);
-    stores.savedHotspots.getState().reset();
+    stores.savedHotspots.getState().clearSavedHotspots();
     // A failure must not block the sign-in; installing the new profile replaces the old one.
     await profileInstaller.remove().catch(() => {});
   }
@@ -28,9 +28,10 @@ export function useSignIn() {
       deviceSetup.resetForAccount(session.username);
     }
 
-    deviceSetup.setIsWizardOpen(stores.deviceSetup.getState().setupState !== "configured");
+    const needsSetup = stores.deviceSetup.getState().setupState !== "configured";
+    deviceSetup.setIsWizardOpen(needsSetup);
     stores.passwordLock.getState().clearLock();
-    stores.setupPassword.getState().setPassword(password);
+    stores.setupPassword.getState().setPassword(needsSetup ? password : null);
     stores.session.getState().startSession(session);
   };
 }

@@ -59,7 +59,8 @@ export function CoverageMap({
   }
 
   return (
-    <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+    // Without `collapsable`, each change of `aria-hidden` would detach the native map on Android.
+    <View collapsable={false} aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
       <MapView
         {...markerProps}
         targetRegion={targetRegion}
