@@ -97,7 +97,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ["{src,dev,modules,plugins}/**/*.test.js", "tests/**"],
+    files: ["{src,dev}/**/*.test.js", "tests/**"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
 ]);

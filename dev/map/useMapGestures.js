@@ -6,8 +6,10 @@ const WHEEL_PIXELS_PER_ZOOM_LEVEL = 240;
 
 function readTouch({ nativeEvent: { pageX, pageY, touches } }) {
   const [first, second] = touches;
-  const spread = second ? Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY) : null;
-  return { pageX, pageY, spread };
+  const pinchDistance = second
+    ? Math.hypot(first.pageX - second.pageX, first.pageY - second.pageY)
+    : null;
+  return { pageX, pageY, pinchDistance };
 }
 
 /** Returns View props that pan on a drag, and zoom on a pinch or the mouse wheel. */
@@ -25,9 +27,9 @@ export function useMapGestures({ setCamera, onPress }) {
       const touch = readTouch(event);
       previousTouchRef.current = touch;
       setIsDragging(true);
-      if (touch.spread && previous.spread) {
-        setCamera((camera) => zoomCamera(camera, touch.spread / previous.spread));
-      } else if (!touch.spread && !previous.spread) {
+      if (touch.pinchDistance && previous.pinchDistance) {
+        setCamera((camera) => zoomCamera(camera, touch.pinchDistance / previous.pinchDistance));
+      } else if (!touch.pinchDistance && !previous.pinchDistance) {
         setCamera((camera) =>
           panCamera(camera, touch.pageX - previous.pageX, touch.pageY - previous.pageY),
         );

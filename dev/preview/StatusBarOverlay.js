@@ -22,7 +22,6 @@ export function StatusBarOverlay({ store }) {
           </text>
           {hasNotificationIcon && (
             <path
-              data-testid="status-bar-notification-icon"
               d={LOGO_PATH}
               transform="translate(58 13) scale(0.33)"
               fill="none"

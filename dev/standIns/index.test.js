@@ -75,9 +75,11 @@ describe("storage", () => {
   it("rejects a write past 100 MB on Android", async () => {
     const { keyValueStorage } = createDevice();
     const value = "x".repeat(BYTES_PER_MB);
-    const entries = Array.from({ length: 100 }, (_, index) => [`key${index}`, value]);
+    const writes = Array.from({ length: 100 }, (_, index) =>
+      keyValueStorage.setItem(`key${index}`, value),
+    );
 
-    await expect(keyValueStorage.multiSet(entries)).rejects.toThrow("SQLITE_FULL");
+    await expect(Promise.all(writes)).rejects.toThrow("SQLITE_FULL");
   });
 
   it("rejects a secure storage key that expo-secure-store rejects", async () => {

@@ -36,10 +36,10 @@ export function createKeyValueStorage(store) {
     return value;
   }
 
-  async function multiSet(entries) {
-    entries.forEach(([key, value]) => assertStringValue(key, value));
+  async function setItem(key, value) {
+    assertStringValue(key, value);
     const state = store.getState();
-    const keyValueEntries = { ...state.keyValueEntries, ...Object.fromEntries(entries) };
+    const keyValueEntries = { ...state.keyValueEntries, [key]: value };
     if (isAndroid(state) && estimateDatabaseBytes(keyValueEntries) > MAX_DATABASE_BYTES) {
       throw new Error("database or disk is full (code 13 SQLITE_FULL)");
     }
@@ -52,11 +52,9 @@ export function createKeyValueStorage(store) {
 
   return {
     getItem: async (key) => readValue(key),
-    setItem: (key, value) => multiSet([[key, value]]),
+    setItem,
     removeItem: (key) => multiRemove([key]),
     getAllKeys: async () => Object.keys(store.getState().keyValueEntries),
-    multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),
-    multiSet,
     multiRemove,
   };
 }

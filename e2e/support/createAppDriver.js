@@ -6,9 +6,9 @@ import { createDevServerClient } from "../../tests/support/devServerClient";
 /** Operates the app in a browser page, with the vocabulary of tests/support. */
 export function createAppDriver(page) {
   const server = createDevServerClient();
-  const getVisible = (locator) => locator.filter({ visible: true }).last();
+  const getVisibleLocator = (locator) => locator.filter({ visible: true }).last();
   const pressControl = (role, name) =>
-    getVisible(page.getByRole(role, { name, exact: true })).click();
+    getVisibleLocator(page.getByRole(role, { name, exact: true })).click();
 
   async function launch({ deviceState = {}, faults = [] } = {}) {
     await server.setFaults(...faults);
@@ -38,8 +38,8 @@ export function createAppDriver(page) {
     pressControl,
     pressButton: (name) => pressControl("button", name),
     openTab: (name) => pressControl("tab", name),
-    fillField: (name, text) => getVisible(page.getByLabel(name, { exact: true })).fill(text),
-    waitForText: (text) => expect(getVisible(page.getByText(text))).toBeVisible(),
+    fillField: (name, text) => getVisibleLocator(page.getByLabel(name, { exact: true })).fill(text),
+    waitForText: (text) => expect(getVisibleLocator(page.getByText(text))).toBeVisible(),
     setDeviceState: (state) =>
       page.evaluate((changes) => globalThis.simulatedDevice.setState(changes), state),
   };

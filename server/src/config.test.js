@@ -8,9 +8,9 @@ import { createTestEnvironment } from "../test/support/environment.js";
 import { createTemporaryDirectory } from "../test/support/temporaryDirectory.js";
 import { loadConfig } from "./config.js";
 
-const loadWith = async (overrides) =>
-  loadConfig(await createTestEnvironment(await createTemporaryDirectory(), overrides));
-const createCertificates = async () => writeTestCertificates(await createTemporaryDirectory());
+const loadTestConfig = async (overrides) =>
+  loadConfig(await createTestEnvironment(createTemporaryDirectory(), overrides));
+const createCertificates = async () => writeTestCertificates(createTemporaryDirectory());
 
 describe("loadConfig", () => {
   it.each([
@@ -27,7 +27,7 @@ describe("loadConfig", () => {
     "RADIUS_SERVER_NAME",
     "RADIUS_CA_PATH",
   ])("requires %s", async (name) => {
-    await expect(loadWith({ [name]: "" })).rejects.toThrow(`${name}: missing`);
+    await expect(loadTestConfig({ [name]: "" })).rejects.toThrow(`${name}: missing`);
   });
 
   it.each([
@@ -43,7 +43,7 @@ describe("loadConfig", () => {
     ["RATE_LIMIT_PER_MINUTE", "0", "must be a positive integer"],
     ["TRUST_PROXY", "true", "invalid IP address"],
   ])("refuses %s=%s", async (name, value, expectedCause) => {
-    await expect(loadWith({ [name]: value })).rejects.toThrow(`${name}: ${expectedCause}`);
+    await expect(loadTestConfig({ [name]: value })).rejects.toThrow(`${name}: ${expectedCause}`);
   });
 
   it("accepts .env.example once its secrets and CA are filled in", async () => {
@@ -64,21 +64,23 @@ describe("loadConfig", () => {
     const [current, next] = await Promise.all([createCertificates(), createCertificates()]);
     appendFileSync(current.caPath, readFileSync(next.caPath));
 
-    expect((await loadWith({ RADIUS_CA_PATH: current.caPath })).radiusCaCertificates).toHaveLength(
-      2,
-    );
+    expect(
+      (await loadTestConfig({ RADIUS_CA_PATH: current.caPath })).radiusCaCertificates,
+    ).toHaveLength(2);
   });
 
   it("refuses a server certificate as the CA", async () => {
     const { certificatePath } = await createCertificates();
 
-    await expect(loadWith({ RADIUS_CA_PATH: certificatePath })).rejects.toThrow("is not a CA");
+    await expect(loadTestConfig({ RADIUS_CA_PATH: certificatePath })).rejects.toThrow(
+      "is not a CA",
+    );
   });
 
   it("refuses a signing certificate without a key", async () => {
     const { certificatePath } = await createCertificates();
 
-    await expect(loadWith({ PROFILE_SIGNING_CERT_PATH: certificatePath })).rejects.toThrow(
+    await expect(loadTestConfig({ PROFILE_SIGNING_CERT_PATH: certificatePath })).rejects.toThrow(
       "Set both",
     );
   });
@@ -87,7 +89,7 @@ describe("loadConfig", () => {
     const { caPath, keyPath } = await createCertificates();
 
     await expect(
-      loadWith({ PROFILE_SIGNING_CERT_PATH: caPath, PROFILE_SIGNING_KEY_PATH: keyPath }),
+      loadTestConfig({ PROFILE_SIGNING_CERT_PATH: caPath, PROFILE_SIGNING_KEY_PATH: keyPath }),
     ).rejects.toThrow("does not match");
   });
 });

@@ -9,7 +9,7 @@ import { createTestEnvironment } from "../test/support/environment.js";
 import { createTemporaryDirectory } from "../test/support/temporaryDirectory.js";
 
 async function spawnServer(overrides) {
-  const env = await createTestEnvironment(await createTemporaryDirectory(), overrides);
+  const env = await createTestEnvironment(createTemporaryDirectory(), overrides);
   const child = spawn(process.execPath, [path.join(import.meta.dirname, "server.js")], { env });
   onTestFinished(() => child.kill("SIGKILL"));
   return { child, exitCode: once(child, "close").then(([code]) => code) };

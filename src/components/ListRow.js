@@ -15,7 +15,6 @@ import { useIsNarrowLayout } from "./useIsNarrowLayout";
  *   title: string,
  *   subtitle?: string,
  *   titleColor?: import("~/theme/colors").ColorName,
- *   subtitleColor?: import("~/theme/colors").ColorName,
  *   leading?: import("react").ReactNode,
  *   trailing?: import("react").ReactNode,
  *   children?: import("react").ReactNode,
@@ -29,7 +28,6 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
-  subtitleColor = "onSurfaceVariant",
   leading,
   trailing,
   children,
@@ -50,7 +48,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" color={subtitleColor}>
+          <Text variant="secondary" color="onSurfaceVariant">
             {subtitle}
           </Text>
         )}

@@ -34,7 +34,6 @@ export function TextField({
   nextFieldName,
   hint,
   counter,
-  style,
   ...inputProps
 }) {
   const { t } = useTranslation();
@@ -65,7 +64,7 @@ export function TextField({
         // Passing through an empty field is not an error until the form is submitted.
         onBlur={value === "" ? undefined : onBlur}
         outlineStyle={styles.outline}
-        style={[styles.input, style]}
+        style={styles.input}
         {...nextFieldProps}
         {...inputProps}
       />

@@ -11,8 +11,6 @@
  * @property {(key: string, value: string) => Promise<void>} setItem
  * @property {(key: string) => Promise<void>} removeItem
  * @property {() => Promise<string[]>} getAllKeys
- * @property {(keys: string[]) => Promise<[string, string | null][]>} multiGet
- * @property {(entries: [string, string][]) => Promise<void>} multiSet
  * @property {(keys: string[]) => Promise<void>} multiRemove
  */
 

@@ -25,8 +25,8 @@ export function useProfileVerification() {
     ]);
     if (networks) queryClient.setQueryData(NETWORKS_QUERY_KEY, networks);
 
-    const wasReplacedMeanwhile = deviceSetup.getState().installedProfile !== installedProfile;
+    const wasProfileReplaced = deviceSetup.getState().installedProfile !== installedProfile;
     const updateReason = findUpdateReason({ installedProfile, account, networks, isInstalled });
-    if (updateReason && !wasReplacedMeanwhile) deviceSetup.getState().markNeedsUpdate(updateReason);
+    if (updateReason && !wasProfileReplaced) deviceSetup.getState().markNeedsUpdate(updateReason);
   }, [api, deviceSetup, profileInstaller, queryClient]);
 }

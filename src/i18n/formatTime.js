@@ -9,7 +9,7 @@ function formatWithPattern(timestamp, patternName) {
 }
 
 /** @param {Timestamp} timestamp For example "9:12". */
-export function formatClockTime(timestamp) {
+function formatClockTime(timestamp) {
   return formatWithPattern(timestamp, "clock");
 }
 

@@ -1,7 +1,7 @@
 import { i18n } from "./index";
 
 /**
- * Words a failed request for the user.
+ * Returns the user-facing message for `error`.
  *
  * @param {import("~/network/ApiError").ApiError} error
  */

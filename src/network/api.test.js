@@ -44,7 +44,7 @@ describe("token renewal", () => {
     expect(await server.countRequests("/auth/refresh")).toBe(1);
   });
 
-  it("gives up when the request fails again after a refresh", async () => {
+  it("rejects when the request fails again after a refresh", async () => {
     const { api, server } = await createSignedInApi(ACCOUNT_401);
 
     await expect(api.getAccount()).rejects.toMatchObject({ status: 401 });

@@ -1,7 +1,7 @@
 import { createPersistedStore } from "~/storage/createPersistedStore";
 import { SECURE_STORAGE_KEYS } from "~/storage/storageKeys";
 
-/** @typedef {import("~/network/api").Schemas["Session"] & { username: string }} Session */
+/** @typedef {import("~/network/api").Schemas["Session"]} Session */
 
 function isValidState({ session }) {
   if (session === null) return true;

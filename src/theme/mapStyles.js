@@ -1,9 +1,9 @@
-const setColor = (featureType, elementType, color) => ({
+const createColorRule = (featureType, elementType, color) => ({
   featureType,
   elementType,
   stylers: [{ color }],
 });
-const hideElement = (featureType, elementType) => ({
+const createHiddenRule = (featureType, elementType) => ({
   featureType,
   elementType,
   stylers: [{ visibility: "off" }],
@@ -12,16 +12,16 @@ const hideElement = (featureType, elementType) => ({
 /** Google Maps style rules for a muted map on which only the hotspots have icons. */
 function createMapStyle({ land, building, road, park, water, label }) {
   return [
-    setColor("all", "geometry", land),
-    setColor("all", "labels.text.fill", label),
-    setColor("all", "labels.text.stroke", land),
-    setColor("landscape.man_made", "geometry.stroke", building),
-    setColor("poi.park", "geometry", park),
-    setColor("road", "geometry", road),
-    setColor("transit.line", "geometry", building),
-    setColor("water", "geometry", water),
-    hideElement("all", "labels.icon"),
-    hideElement("poi.business", "labels"),
+    createColorRule("all", "geometry", land),
+    createColorRule("all", "labels.text.fill", label),
+    createColorRule("all", "labels.text.stroke", land),
+    createColorRule("landscape.man_made", "geometry.stroke", building),
+    createColorRule("poi.park", "geometry", park),
+    createColorRule("road", "geometry", road),
+    createColorRule("transit.line", "geometry", building),
+    createColorRule("water", "geometry", water),
+    createHiddenRule("all", "labels.icon"),
+    createHiddenRule("poi.business", "labels"),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
+/** Also waits for the promise that the press handler returns, such as a form's submission. */
 async function pressElement(element) {
   await act(async () => fireEvent.press(element));
 }
@@ -13,6 +14,8 @@ export async function pressControl(role, name) {
 export const pressButton = (name) => pressControl("button", name);
 
 export const openTab = (name) => pressControl("tab", name);
+
+export const pressBackKey = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
 export async function pressDialogButton(name) {
   const dialog = await screen.findByTestId("common-dialog");

@@ -125,8 +125,8 @@ describe("GET /access-points", () => {
     expect(response.body.items).toMatchObject([{ id: "a" }]);
   });
 
-  it("compresses a large page", async () => {
-    const { client } = await startFeed([..."abcdefghijkl"]);
+  it("compresses a page for a client that accepts gzip", async () => {
+    const { client } = await startFeed(["a"]);
 
     const response = await client.get("/access-points").set("Accept-Encoding", "gzip");
 

@@ -15,7 +15,7 @@ export function createPasswordService({ database, commit, clock, hashQueue }) {
   /** Call this within `commit`. It also voids profile links, which compare passwordChangedAt. */
   function setPassword({ accountId, passwordHash, currentSessionId }) {
     accounts.updatePassword({ accountId, passwordHash, now: clock.now() });
-    sessions.deleteOthers(accountId, currentSessionId);
+    sessions.deleteOtherSessions(accountId, currentSessionId);
     return accounts.findActiveById(accountId);
   }
 

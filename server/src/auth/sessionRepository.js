@@ -14,7 +14,7 @@ export function createSessionRepository(database) {
     VALUES (:id, :accountId, :refreshTokenHash, :expiresAt)`);
   const updateExpiry = database.prepare("UPDATE sessions SET expires_at = ? WHERE id = ?");
   const deleteByHash = database.prepare("DELETE FROM sessions WHERE refresh_token_hash = ?");
-  const deleteOthers = database.prepare(
+  const deleteOtherSessions = database.prepare(
     "DELETE FROM sessions WHERE account_id = ? AND id IS NOT ?",
   );
   const selectAttempts = database.prepare(`
@@ -32,8 +32,8 @@ export function createSessionRepository(database) {
     insertSession: (session) => insert.run(session),
     updateExpiry: (sessionId, expiresAt) => updateExpiry.run(expiresAt, sessionId),
     deleteByRefreshTokenHash: (hash) => deleteByHash.run(hash),
-    deleteOthers: (accountId, currentSessionId = null) =>
-      deleteOthers.run(accountId, currentSessionId),
+    deleteOtherSessions: (accountId, currentSessionId = null) =>
+      deleteOtherSessions.run(accountId, currentSessionId),
     findPasswordAttempts: (sessionId) => selectAttempts.get(sessionId),
     setPasswordAttempts: (attempts) => updateAttempts.run(attempts),
     decrementPasswordAttempts: (sessionId) => decrementAttempts.run(sessionId),

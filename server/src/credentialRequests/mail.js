@@ -8,7 +8,7 @@ const OUTCOME_DESCRIPTIONS = {
 };
 
 export function buildCredentialsMail({ account, password, validityHours }, config) {
-  const reassurance = account.passwordHash
+  const currentPasswordNote = account.passwordHash
     ? "Your current password keeps working until you use this one."
     : "Nothing happens until this password is used.";
 
@@ -22,7 +22,7 @@ export function buildCredentialsMail({ account, password, validityHours }, confi
         `Sign in to the Veranda app with these details within ${validityHours} hours. The app then sets up your device to join our hotspots automatically.`,
       ],
       fields: { Username: account.username, Password: password },
-      note: `Didn't ask for this? You can ignore this email. ${reassurance}`,
+      note: `Didn't ask for this? You can ignore this email. ${currentPasswordNote}`,
     }),
   };
 }

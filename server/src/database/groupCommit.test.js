@@ -7,7 +7,7 @@ import { createTemporaryDirectory } from "../../test/support/temporaryDirectory.
 import { createGroupCommit } from "./groupCommit.js";
 
 async function openConnections() {
-  const database = new Database(path.join(await createTemporaryDirectory(), "test.sqlite"), {
+  const database = new Database(path.join(createTemporaryDirectory(), "test.sqlite"), {
     timeout: 0,
   });
   database.exec("PRAGMA journal_mode = WAL; CREATE TABLE items (value INTEGER)");

@@ -7,7 +7,7 @@ import { createTemporaryDirectory } from "../../test/support/temporaryDirectory.
 import { openDatabase } from "./openDatabase.js";
 
 async function createDatabaseFile(sql = "") {
-  const databasePath = path.join(await createTemporaryDirectory(), "data/veranda.sqlite");
+  const databasePath = path.join(createTemporaryDirectory(), "data/veranda.sqlite");
   (await openDatabase(databasePath)).exec(sql).close();
   return databasePath;
 }

@@ -9,7 +9,7 @@ describe("GET /health", () => {
     expect(await client.get("/health")).toMatchObject({ status: 200, body: { status: "ok" } });
   });
 
-  it("answers HEAD, which reachability checks use", async () => {
+  it("responds with 200 to HEAD", async () => {
     const { client } = await startTestServer();
 
     expect((await client.head("/health")).status).toBe(200);

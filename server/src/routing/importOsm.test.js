@@ -24,7 +24,7 @@ const EXTRACT = encodePbf(
 );
 
 async function writeInputFile(contents) {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   const inputPath = join(directory, "city.osm.pbf");
   await writeFile(inputPath, contents);
   return { inputPath, outputPath: join(directory, "walk.graph") };

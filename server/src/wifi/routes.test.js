@@ -74,9 +74,7 @@ describe("GET /wifi-profiles/{downloadToken}", () => {
   });
 
   it("includes the signer's certificate when signing is configured", async () => {
-    const { certificatePath, keyPath } = await writeTestCertificates(
-      await createTemporaryDirectory(),
-    );
+    const { certificatePath, keyPath } = await writeTestCertificates(createTemporaryDirectory());
     const environment = {
       PROFILE_SIGNING_CERT_PATH: certificatePath,
       PROFILE_SIGNING_KEY_PATH: keyPath,
@@ -122,7 +120,7 @@ describe("GET /networks", () => {
 
 describe("GET /ca-certificate", () => {
   it("serves RADIUS_CA_PATH as a certificate file", async () => {
-    const { caPath } = await writeTestCertificates(await createTemporaryDirectory());
+    const { caPath } = await writeTestCertificates(createTemporaryDirectory());
     const { baseUrl } = await startTestServer({ environment: { RADIUS_CA_PATH: caPath } });
 
     const response = await fetch(`${baseUrl}/ca-certificate`);

@@ -9,7 +9,7 @@ import { createTemporaryDirectory } from "../../test/support/temporaryDirectory.
 import { signProfile } from "./signProfile.js";
 
 async function signAndParse(keyType) {
-  const paths = await writeTestCertificates(await createTemporaryDirectory(), { keyType });
+  const paths = await writeTestCertificates(createTemporaryDirectory(), { keyType });
   const signedProfile = await signProfile(Buffer.from("<plist/>"), {
     certificates: [paths.certificatePath, paths.caPath].map(
       (path) => new X509Certificate(readFileSync(path)),

@@ -5,7 +5,8 @@ import { startServerProcess, startServerWithAccount } from "../durability/server
 import { encodePbf } from "../routing/pbfWriter.js";
 import { createStreet, toOsmElements } from "../routing/streetNetwork.js";
 import { startTestServer } from "../support/testServer.js";
-import { createTemporaryDirectory, writeInputFile } from "./fixtures.js";
+import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
+import { writeInputFile } from "./fixtures.js";
 import { runCommand } from "./runCommand.js";
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, "../..");

@@ -1,14 +1,8 @@
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { onTestFinished } from "vitest";
 import { openDatabase } from "../../src/database/openDatabase.js";
-
-export function createTemporaryDirectory() {
-  const directory = mkdtempSync(path.join(tmpdir(), "veranda-admin-"));
-  onTestFinished(() => rmSync(directory, { recursive: true, force: true }));
-  return directory;
-}
+import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 
 export async function openTestDatabase(databasePath) {
   const database = await openDatabase(

@@ -56,7 +56,7 @@ export async function startServerProcess(environment) {
 
 /** Runs `node src/server.js` on a new database with one account. */
 export async function startServerWithAccount(overrides) {
-  const environment = await createTestEnvironment(await createTemporaryDirectory(), overrides);
+  const environment = await createTestEnvironment(createTemporaryDirectory(), overrides);
   const database = await openTestDatabase(environment.DATABASE_PATH);
   const account = await insertAccount(database);
   // With no other connection open, a restart has to recover the WAL file as in production.

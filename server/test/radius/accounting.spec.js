@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from "vitest";
 import { startNetwork } from "./freeRadius.js";
 import { buildAccountingPacket, sendPackets } from "./radclient.js";
-import { authenticate, loadIosSettings } from "./supplicant.js";
+import { authenticateSupplicant, loadIosSettings } from "./supplicant.js";
 
 let radius;
 let customer;
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 describe("accounting through FreeRADIUS", () => {
   it("attributes an anonymous packet by the Class of the Access-Accept", async () => {
-    const { classHex } = await authenticate(radius, await loadIosSettings(customer));
+    const { classHex } = await authenticateSupplicant(radius, await loadIosSettings(customer));
 
     await sendAccounting([{ "User-Name": "anonymous", Class: `0x${classHex}` }]);
 

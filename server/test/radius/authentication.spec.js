@@ -5,13 +5,13 @@ import { suspendCustomer } from "../support/factories.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 import { startNetwork } from "./freeRadius.js";
 import { sendPackets } from "./radclient.js";
-import { authenticate, loadAndroidSettings, loadIosSettings } from "./supplicant.js";
+import { authenticateSupplicant, loadAndroidSettings, loadIosSettings } from "./supplicant.js";
 
 let server;
 let radius;
 let customer;
 
-const getOutcome = async (settings) => (await authenticate(radius, settings)).outcome;
+const getOutcome = async (settings) => (await authenticateSupplicant(radius, settings)).outcome;
 
 beforeEach(async () => {
   ({ server, radius } = await startNetwork());
@@ -39,7 +39,7 @@ describe.each([
   });
 
   it("does not trust a server certified by another CA", async () => {
-    const { caPath } = await writeTestCertificates(await createTemporaryDirectory());
+    const { caPath } = await writeTestCertificates(createTemporaryDirectory());
     const caCertificates = [await readFile(caPath, "utf8")];
 
     expect(await getOutcome({ ...(await loadSettings(customer)), caCertificates })).toBe(
@@ -109,7 +109,7 @@ describe("FreeRADIUS", () => {
   });
 
   it("passes the device's address to the server", async () => {
-    await authenticate(radius, settings);
+    await authenticateSupplicant(radius, settings);
 
     const { body } = await customer.client.get("/account/activity");
     expect(body.devices).toMatchObject([
@@ -118,7 +118,7 @@ describe("FreeRADIUS", () => {
   });
 
   it("logs the username without the password", async () => {
-    await authenticate(radius, { ...settings, password: "mistyped-password-3" });
+    await authenticateSupplicant(radius, { ...settings, password: "mistyped-password-3" });
 
     expect(radius.getOutput()).toContain(settings.username);
     expect(radius.getOutput()).not.toContain("mistyped-password-3");

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { startServerProcess, startServerWithAccount } from "../durability/serverProcess.js";
 import { startFreeRadius, startNetwork } from "./freeRadius.js";
 import { buildAccountingPacket, sendPackets } from "./radclient.js";
-import { authenticate, loadAndroidSettings } from "./supplicant.js";
+import { authenticateSupplicant, loadAndroidSettings } from "./supplicant.js";
 
 const SHORT_TIMEOUT = { timeoutSeconds: 3 };
 // The third retransmission comes after about 22 s, when FreeRADIUS has forgotten the request.
@@ -35,7 +35,7 @@ describe("with the server down", () => {
   });
 
   it("a correct password is neither accepted nor rejected, even when retransmitted", async () => {
-    const { outcome } = await authenticate(radius, settings, LATE_RETRANSMISSION_TIMEOUT);
+    const { outcome } = await authenticateSupplicant(radius, settings, LATE_RETRANSMISSION_TIMEOUT);
 
     expect(outcome).toBe("unanswered");
   });
@@ -45,11 +45,11 @@ describe("with the server down", () => {
   });
 
   it("authentication resumes once the server restarts", async () => {
-    await authenticate(radius, settings, SHORT_TIMEOUT);
+    await authenticateSupplicant(radius, settings, SHORT_TIMEOUT);
 
     await startServerProcess(server.environment);
 
-    expect((await authenticate(radius, settings)).outcome).toBe("accepted");
+    expect((await authenticateSupplicant(radius, settings)).outcome).toBe("accepted");
   });
 });
 
@@ -64,7 +64,9 @@ describe.each([
   });
 
   it("a correct password is neither accepted nor rejected", async () => {
-    expect((await authenticate(radius, settings, SHORT_TIMEOUT)).outcome).toBe("unanswered");
+    expect((await authenticateSupplicant(radius, settings, SHORT_TIMEOUT)).outcome).toBe(
+      "unanswered",
+    );
   });
 
   it("accounting is not acknowledged", async () => {

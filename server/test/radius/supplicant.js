@@ -64,7 +64,7 @@ function getOutcome({ exitCode, stdout }) {
 }
 
 /** Authenticates with eapol_test, which acts as both the phone and the access point. */
-export async function authenticate(radius, settings, { timeoutSeconds = 20 } = {}) {
+export async function authenticateSupplicant(radius, settings, { timeoutSeconds = 20 } = {}) {
   const result = await runCommand("eapol_test", [
     `-c${writeInputFile(buildConfiguration(settings))}`,
     "-a127.0.0.1",

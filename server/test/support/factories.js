@@ -3,7 +3,7 @@ import { randomBytes, randomInt, randomUUID } from "node:crypto";
 import { hashPassword } from "../../src/auth/passwordHash.js";
 import { normalizeCustomerRef, normalizeUsername } from "../../src/lib/identifiers.js";
 
-export const TEST_PASSWORD = "correct-horse-7";
+const TEST_PASSWORD = "correct-horse-7";
 
 const CREATED_AT = Date.parse("2026-01-01T00:00:00Z");
 const passwordHashes = new Map();

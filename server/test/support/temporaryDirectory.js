@@ -1,12 +1,12 @@
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { onTestFinished } from "vitest";
 
 /** Creates a directory that is deleted when the current test finishes. */
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(path.join(tmpdir(), "veranda-test-"));
-  onTestFinished(() => rm(directory, { recursive: true, force: true }));
+export function createTemporaryDirectory() {
+  const directory = mkdtempSync(path.join(tmpdir(), "veranda-test-"));
+  onTestFinished(() => rmSync(directory, { recursive: true, force: true }));
   return directory;
 }

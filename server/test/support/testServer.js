@@ -32,7 +32,7 @@ export async function startTestServer({
   now = "2027-03-15T12:00:00Z",
   hashQueue,
 } = {}) {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   const smtpSink = await startSmtpSink();
   const httpServer = createHttpServer();
   const port = await httpServer.listen({ host: "127.0.0.1", port: 0 });

@@ -14,7 +14,7 @@ import { getChildren, MIN_EXTENT_METERS } from "./quadtree";
 // One marker of the 300 is left for the selected access point.
 const MAX_POINT_COUNT = 299;
 // From the center, as a share of the region's span. The excess over 0.5 covers a short pan.
-const VIEWPORT_REACH = 0.8;
+const MAX_CENTER_OFFSET_RATIO = 0.8;
 // A power of two above the Earth's circumference. Fixed thresholds keep aggregates still in a pan.
 const MAX_EXTENT_METERS = 2 ** 26;
 const TILE_SIZE = 256;
@@ -24,8 +24,8 @@ const CLUSTER_RADII = { street: 36, overview: 64 };
 
 function isNearRegion({ bounds }, region) {
   return (
-    getLatitudeGap(region.latitude, bounds) <= region.latitudeDelta * VIEWPORT_REACH &&
-    getLongitudeGap(region.longitude, bounds) <= region.longitudeDelta * VIEWPORT_REACH
+    getLatitudeGap(region.latitude, bounds) <= region.latitudeDelta * MAX_CENTER_OFFSET_RATIO &&
+    getLongitudeGap(region.longitude, bounds) <= region.longitudeDelta * MAX_CENTER_OFFSET_RATIO
   );
 }
 

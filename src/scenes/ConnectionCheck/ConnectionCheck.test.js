@@ -40,10 +40,16 @@ it("passes on a working device", async () => {
   expect(screen.getByText("Everything looks good")).toBeOnTheScreen();
 });
 
-it("opens from the connection card and explains networks saved by hand", async () => {
+it("opens from the connection card", async () => {
   await launchSignedInApp({ deviceState: { ssid: HOTSPOT_SSID } });
 
   await pressButton(/^Connected to the network/);
+
+  expect(screen.getByRole("header", { name: "Connection check" })).toBeOnTheScreen();
+});
+
+it("explains that a network saved by hand must be forgotten", async () => {
+  await runCheck();
 
   expect(await screen.findByText(/In Wi-Fi settings, forget Veranda WiFi/)).toBeOnTheScreen();
 });

@@ -18,69 +18,73 @@ const RECENT_REJECTION_MS = 2 * DAY_MS;
  */
 
 const CHECKING = { status: "checking", finding: "checking" };
-const createPass = (finding) => ({ status: "passed", finding });
-const createUnknown = (finding) => ({ status: "unknown", finding });
-const createFailure = (finding, remedy) => ({ status: "failed", finding, remedy });
+const createPassedResult = (finding) => ({ status: "passed", finding });
+const createUnknownResult = (finding) => ({ status: "unknown", finding });
+const createFailedResult = (finding, remedy) => ({ status: "failed", finding, remedy });
 
 function checkWifi({ network }) {
-  if (network.isWifiConnected || network.isWifiEnabled) return createPass("wifiOn");
+  if (network.isWifiConnected || network.isWifiEnabled) return createPassedResult("wifiOn");
   // iOS does not report whether Wi-Fi is on, only whether it is connected.
-  if (network.isWifiEnabled === null) return createUnknown("wifiUnknown");
-  return createFailure("wifiOff", "turnOnWifi");
+  if (network.isWifiEnabled === null) return createUnknownResult("wifiUnknown");
+  return createFailedResult("wifiOff", "turnOnWifi");
 }
 
 function checkProfile({ setupState, updateReason, network }) {
   if (setupState === "configured") {
-    return createPass(isNetworkOnline(network) ? "profileCurrent" : "profileInstalled");
+    return createPassedResult(isNetworkOnline(network) ? "profileCurrent" : "profileInstalled");
   }
-  if (setupState === "needs_update") return createFailure(updateReason, "reinstall");
-  return createFailure("profileNotInstalled", "setUp");
+  if (setupState === "needs_update") return createFailedResult(updateReason, "reinstall");
+  return createFailedResult("profileNotInstalled", "setUp");
 }
 
 function checkApproval({ approval, isOnHotspot }) {
   if (approval === undefined) return CHECKING;
-  if (approval === "refused") return createFailure("approvalRefused", "openWifiControl");
-  if (approval === "pending") return createFailure("approvalPending", "requestApproval");
-  if (approval === "approved" || isOnHotspot) return createPass("allowed");
-  return createUnknown("approvalUnknown");
+  if (approval === "refused") return createFailedResult("approvalRefused", "openWifiControl");
+  if (approval === "pending") return createFailedResult("approvalPending", "requestApproval");
+  if (approval === "approved" || isOnHotspot) return createPassedResult("allowed");
+  return createUnknownResult("approvalUnknown");
 }
 
 function checkLocation({ locationAccess }) {
   const problem = findLocationProblem(locationAccess);
-  return problem ? createFailure(problem, problem) : createPass("allowed");
+  return problem ? createFailedResult(problem, problem) : createPassedResult("allowed");
 }
 
 function checkNotifications({ notificationPermission }) {
-  if (notificationPermission === "granted") return createPass("allowed");
-  return createFailure("notificationsOff", "allowNotifications");
+  if (notificationPermission === "granted") return createPassedResult("allowed");
+  return createFailedResult("notificationsOff", "allowNotifications");
 }
 
 function checkInternet({ network }) {
-  if (!network.isConnected) return createFailure("noNetwork", "openWifiSettings");
+  if (!network.isConnected) return createFailedResult("noNetwork", "openWifiSettings");
   if (isWifiWithoutInternet(network)) {
-    return createFailure("wifiWithoutInternet", "openWifiSettings");
+    return createFailedResult("wifiWithoutInternet", "openWifiSettings");
   }
   if (network.isInternetReachable === null) return CHECKING;
-  if (network.isInternetReachable) return createPass("internetReachable");
-  return createFailure("mobileDataWithoutInternet", "openWifiSettings");
+  if (network.isInternetReachable) return createPassedResult("internetReachable");
+  return createFailedResult("mobileDataWithoutInternet", "openWifiSettings");
 }
 
 function checkDistance({ nearestHotspot, isOnHotspot }) {
-  if (isOnHotspot) return createPass("onHotspot");
+  if (isOnHotspot) return createPassedResult("onHotspot");
   if (nearestHotspot === undefined) return CHECKING;
-  if (nearestHotspot === null) return createUnknown("distanceUnknown");
-  if (nearestHotspot.distanceMeters <= HOTSPOT_RANGE_METERS) return createPass("hotspotInRange");
-  return createFailure("hotspotOutOfRange", "showHotspot");
+  if (nearestHotspot === null) return createUnknownResult("distanceUnknown");
+  if (nearestHotspot.distanceMeters <= HOTSPOT_RANGE_METERS) {
+    return createPassedResult("hotspotInRange");
+  }
+  return createFailedResult("hotspotOutOfRange", "showHotspot");
 }
 
 function checkPassword({ devices, now }) {
   if (devices === undefined) return CHECKING;
-  if (devices === null) return createUnknown("passwordUnknown");
+  if (devices === null) return createUnknownResult("passwordUnknown");
 
   const wasRecentlyRejected = ({ lastAuthResult, lastAuthAt }) =>
     lastAuthResult === "rejected" && now - Date.parse(lastAuthAt) < RECENT_REJECTION_MS;
-  if (devices.some(wasRecentlyRejected)) return createFailure("passwordRejected", "showDevices");
-  return createPass("passwordAccepted");
+  if (devices.some(wasRecentlyRejected)) {
+    return createFailedResult("passwordRejected", "showDevices");
+  }
+  return createPassedResult("passwordAccepted");
 }
 
 const CHECKS = {

@@ -18,7 +18,7 @@ export function ConnectionCheckScene({ navigation }) {
   const { t } = useTranslation("translation", { keyPrefix: "connectionCheck" });
   const { deviceInfo } = useServices();
   const labels = useSetupLabels();
-  const { checks, nearestAccessPointId, checkAgain } = useConnectionCheck();
+  const { checks, nearestAccessPointId, rerunChecks } = useConnectionCheck();
   const remedies = useRemedies(nearestAccessPointId);
 
   const failedChecks = checks.filter((check) => check.status === "failed");
@@ -39,7 +39,7 @@ export function ConnectionCheckScene({ navigation }) {
       title={t("header")}
       onBack={navigation.goBack}
       trailing={
-        <IconButton icon="refresh" color="onHeader" label={t("checkAgain")} onPress={checkAgain} />
+        <IconButton icon="refresh" color="onHeader" label={t("checkAgain")} onPress={rerunChecks} />
       }
     />
   );

@@ -18,7 +18,7 @@ function getCurrentData(query) {
   return query.isError ? null : query.data;
 }
 
-/** Runs the checks on opening, on resume, after an installation and on `checkAgain`. */
+/** Runs the checks on opening, on resume, after an installation and on `rerunChecks`. */
 export function useConnectionCheck() {
   const { t } = useTranslation("translation", { keyPrefix: "connectionCheck" });
   const { deviceInfo, profileInstaller } = useServices();
@@ -67,6 +67,6 @@ export function useConnectionCheck() {
       findingText: t(`findings.${result.finding}`, { ...findingValues }),
     })),
     nearestAccessPointId: nearest?.accessPoint.id,
-    checkAgain: () => Promise.all([approvalQuery.refetch(), activityQuery.refetch()]),
+    rerunChecks: () => Promise.all([approvalQuery.refetch(), activityQuery.refetch()]),
   };
 }

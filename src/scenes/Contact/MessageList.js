@@ -1,9 +1,8 @@
-import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
-import { Divider } from "~/components/Divider";
+import { DividedList } from "~/components/DividedList";
 import { Text } from "~/components/Text";
 import { useStores } from "~/hooks/runtime";
 import { useUsername } from "~/hooks/storeState";
@@ -27,12 +26,11 @@ export function MessageList() {
       <Text variant="title" accessibilityRole="header" style={styles.title}>
         {t("contact.yourMessages")}
       </Text>
-      {ownMessages.map((message, index) => (
-        <Fragment key={message.localId}>
-          {index > 0 && <Divider inset={0} />}
-          <MessageRow message={message} now={now} />
-        </Fragment>
-      ))}
+      <DividedList inset={0}>
+        {ownMessages.map((message) => (
+          <MessageRow key={message.localId} message={message} now={now} />
+        ))}
+      </DividedList>
     </View>
   );
 }

@@ -1,7 +1,7 @@
-import { Fragment, useMemo } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Divider } from "~/components/Divider";
+import { DividedList } from "~/components/DividedList";
 import { EmptyState } from "~/components/EmptyState";
 import { useAnnouncement } from "~/components/useAnnouncement";
 
@@ -31,10 +31,11 @@ export function FaqList({ items, searchText, onClearSearch }) {
     );
   }
 
-  return results.map((item, index) => (
-    <Fragment key={item.id}>
-      {index > 0 && <Divider />}
-      <FaqRow item={item} />
-    </Fragment>
-  ));
+  return (
+    <DividedList>
+      {results.map((item) => (
+        <FaqRow key={item.id} item={item} />
+      ))}
+    </DividedList>
+  );
 }

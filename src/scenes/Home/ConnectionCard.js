@@ -41,17 +41,17 @@ export function ConnectionCard({ onRetry }) {
 
   const { icon, tone, title, subtitle } = describeConnection(t, { status, network, joinedAt, now });
   const isUnknown = status.state === "unknown";
-  const isActionBeside = isUnknown && !isNarrow;
+  const isActionInline = isUnknown && !isNarrow;
 
   return (
-    <Card isPadded={false} testID="home-connection-card">
-      <View style={isActionBeside && styles.sideBySide}>
-        <View style={isActionBeside && styles.summary}>
+    <Card isPadded={false}>
+      <View style={isActionInline && styles.sideBySide}>
+        <View style={isActionInline && styles.summary}>
           <ListRow
             leading={<IconBadge icon={icon} tone={tone} size={BADGE_SIZE} />}
             title={title}
             subtitle={subtitle}
-            hasChevron={!isActionBeside}
+            hasChevron={!isActionInline}
             accessibilityHint={t("connection.openCheckHint")}
             onPress={() => navigation.navigate("ConnectionCheck")}
             style={styles.row}
@@ -63,7 +63,7 @@ export function ConnectionCard({ onRetry }) {
             isCompact
             label={t(`connection.causes.${status.cause}.action`)}
             onPress={status.cause === "unreadable" ? onRetry : requestPreciseLocation}
-            style={isActionBeside ? styles.action : styles.inset}
+            style={isActionInline ? styles.action : styles.inset}
           />
         )}
       </View>

@@ -46,7 +46,6 @@ export function HotspotFigures({ month, last30Days, now }) {
       <View style={styles.totals}>
         <PeriodTotal testID="home-hotspot-month" usage={month} label={monthLabel} />
         <PeriodTotal
-          testID="home-hotspot-last30days"
           usage={last30Days}
           label={t("home.hotspot.last30Days")}
           color="onSurfaceVariant"

@@ -1,7 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 
 import { Screen } from "~/components/Screen";
-import { NearestHotspotCard } from "~/containers/NearestHotspotCard";
 import { NETWORKS_QUERY_KEY, useAccountQuery } from "~/hooks/queries";
 import { useStores } from "~/hooks/runtime";
 import { useDeviceSetup } from "~/hooks/storeState";
@@ -12,6 +11,7 @@ import { ConnectionCard } from "./ConnectionCard";
 import { HomeHeader } from "./HomeHeader";
 import { HotspotCard } from "./HotspotCard";
 import { MobileCard } from "./MobileCard";
+import { NearestHotspotCard } from "./NearestHotspotCard";
 import { SetupBanner } from "./SetupBanner";
 
 export function HomeScene() {

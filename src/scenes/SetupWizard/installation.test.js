@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
   continueToInstallStep,
@@ -15,6 +15,10 @@ async function launchInstallStep(deviceState) {
   const app = await launchWizard({ deviceState });
   await continueToInstallStep();
   return app;
+}
+
+function startInstallation() {
+  fireEvent.press(screen.getByRole("button", { name: /^(Install|Download) profile$/ }));
 }
 
 async function attemptInstallation(deviceState) {
@@ -59,7 +63,7 @@ it("installs nothing if the user leaves before the profile arrives", async () =>
     const response = await server.httpConfig.adapter(config);
     return new Promise((resolve) => (sendResponse = () => resolve(response)));
   });
-  await pressInstallButton();
+  startInstallation();
   await waitFor(() => expect(sendResponse).toBeDefined());
   await pressButton("Not now");
 
@@ -151,7 +155,7 @@ describeOnPlatform("ios", () => {
     const app = await launchInstallStep();
     const install = jest.spyOn(app.services.profileInstaller, "install");
     install.mockReturnValue(new Promise(() => {}));
-    await pressInstallButton();
+    startInstallation();
     await waitFor(() => expect(install).toHaveBeenCalled());
     await app.relaunch();
 

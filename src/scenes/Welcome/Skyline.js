@@ -8,21 +8,20 @@ const BUILDING_SPACING = 52;
 const FLOOR_HEIGHT = 22;
 const BUILDING_HEIGHTS = [92, 140, 110, 170, 84, 128, 156, 100, 118];
 
-const PALETTES = {
-  light: { buildings: ["#145796", "#0f4c88"], unlitWindow: "#2f7fc9" },
-  dark: { buildings: ["#0e2d4c", "#0a2440"], unlitWindow: "#1f4f7d" },
-};
-
 function Building({ index }) {
-  const { dark, colors } = useTheme();
-  const palette = dark ? PALETTES.dark : PALETTES.light;
+  const { colors } = useTheme();
   const height = BUILDING_HEIGHTS[index % BUILDING_HEIGHTS.length];
   const windowCount = 2 * Math.floor((height - 10) / FLOOR_HEIGHT);
   const isWindowLit = (windowIndex) => (windowIndex * (windowIndex + 3) + index * 7) % 11 < 2;
 
   return (
     <G transform={`translate(${index * BUILDING_SPACING} ${VIEW_BOX_HEIGHT - height})`}>
-      <Rect width={BUILDING_WIDTH} height={height + 8} rx={5} fill={palette.buildings[index % 2]} />
+      <Rect
+        width={BUILDING_WIDTH}
+        height={height + 8}
+        rx={5}
+        fill={index % 2 === 0 ? colors.building : colors.buildingVariant}
+      />
       {Array.from({ length: windowCount }, (_, windowIndex) => (
         <Rect
           key={windowIndex}
@@ -31,7 +30,7 @@ function Building({ index }) {
           width={9}
           height={11}
           rx={2.5}
-          fill={isWindowLit(windowIndex) ? colors.accent : palette.unlitWindow}
+          fill={isWindowLit(windowIndex) ? colors.accent : colors.unlitWindow}
         />
       ))}
     </G>

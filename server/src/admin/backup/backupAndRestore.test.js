@@ -1,14 +1,11 @@
 import { copyFileSync, readdirSync, statSync, truncateSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { beforeEach, describe, expect, it } from "vitest";
-import {
-  createTemporaryDirectory,
-  openTestDatabase,
-  selectRows,
-} from "../../../test/admin/fixtures.js";
+import { openTestDatabase, selectRows } from "../../../test/admin/fixtures.js";
 import { backupDatabase } from "./backupDatabase.js";
 import { withConnection } from "./copyDatabase.js";
 import { restoreDatabase } from "./restoreDatabase.js";
+import { createTemporaryDirectory } from "../../../test/support/temporaryDirectory.js";
 
 let database;
 let databasePath;

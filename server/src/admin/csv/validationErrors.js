@@ -1,4 +1,4 @@
-export const MAX_ERROR_COUNT = 50;
+const MAX_ERROR_COUNT = 50;
 
 /** @typedef {{ line: number, column?: string, cause: string }} RowError */
 

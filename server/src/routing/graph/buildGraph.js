@@ -7,7 +7,7 @@ import { assignVertices, buildAdjacency, buildVertexCoordinates } from "./topolo
 import { WAY_KINDS } from "./walkGraph.js";
 
 /** Orders `edges` as an R-tree does, so that a search reads neighbouring memory. */
-function sortSpatially(edges, nodes) {
+function sortEdgesSpatially(edges, nodes) {
   return buildSpatialIndex(edges, nodes)
     .search(-Infinity, -Infinity, Infinity, Infinity)
     .map((edge) => edges[edge]);
@@ -32,7 +32,7 @@ export function buildGraph(network) {
   const allEdges = splitWays(network);
   if (allEdges.length === 0) throw new Error("The extract contains no walkable ways");
 
-  const edges = sortSpatially(removeSmallComponents(allEdges, nodes), nodes);
+  const edges = sortEdgesSpatially(removeSmallComponents(allEdges, nodes), nodes);
   const vertices = assignVertices(edges, nodes);
   const shapes = buildShapes(edges, nodes);
   const graph = {

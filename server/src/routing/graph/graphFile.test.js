@@ -8,14 +8,14 @@ import { readGraphFile, writeGraphFile } from "./graphFile.js";
 const graph = await buildGraphFromWays([createStreet("Järntorget", [0, 0], [100, 0])]);
 
 async function writeAlteredGraphFile(alterBytes) {
-  const graphPath = join(await createTemporaryDirectory(), "walk.graph");
+  const graphPath = join(createTemporaryDirectory(), "walk.graph");
   await writeGraphFile(graphPath, graph);
   await writeFile(graphPath, alterBytes(await readFile(graphPath)));
   return graphPath;
 }
 
 it("reads back the graph that was written to a new directory", async () => {
-  const graphPath = join(await createTemporaryDirectory(), "data", "walk.graph");
+  const graphPath = join(createTemporaryDirectory(), "data", "walk.graph");
 
   await writeGraphFile(graphPath, graph);
 
@@ -23,7 +23,7 @@ it("reads back the graph that was written to a new directory", async () => {
 });
 
 it("leaves no temporary file when the write fails", async () => {
-  const directory = await createTemporaryDirectory();
+  const directory = createTemporaryDirectory();
   await mkdir(join(directory, "walk.graph"));
 
   await expect(writeGraphFile(join(directory, "walk.graph"), graph)).rejects.toThrow("rename");

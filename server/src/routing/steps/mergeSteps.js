@@ -46,7 +46,7 @@ function extendStep(previous, step) {
   previous.endMeters = step.endMeters;
 }
 
-function mergeAdjacent(steps, mergeRules) {
+function mergeAdjacentSteps(steps, mergeRules) {
   const merged = [steps[0]];
   for (let index = 1; index < steps.length; index++) {
     const previous = merged.at(-1);
@@ -61,14 +61,14 @@ function mergeAdjacent(steps, mergeRules) {
 }
 
 /**
- * Merges each step that asks nothing of the pedestrian into the one before it. Mutates the steps.
+ * Merges each step that needs no maneuver into the one before it. Mutates the steps.
  *
  * @param {Step[]} steps
  */
 export function mergeSteps(steps) {
   // The other rules judge a way by its whole length, so its parts are joined first.
-  const wholeWays = mergeAdjacent(steps, [continuesSameWay]);
-  return mergeAdjacent(wholeWays, [
+  const wholeWays = mergeAdjacentSteps(steps, [continuesSameWay]);
+  return mergeAdjacentSteps(wholeWays, [
     continuesSameWay,
     isShortContinuation,
     isUnnamedApproach,

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { Icon } from "~/components/Icon";
-import { defineStyles, MIN_TOUCH_SIZE } from "~/theme";
+import { defineStyles, MIN_TOUCH_SIZE, SHADOWS } from "~/theme";
 
 import { LIKELIHOOD_ICONS } from "../likelihoodIcons";
 
@@ -38,7 +38,7 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     borderColor: colors.primary,
     borderWidth: 2,
-    boxShadow: "0 1px 4px rgba(13, 23, 34, 0.35)",
+    boxShadow: SHADOWS.pin,
   },
   filledPin: { backgroundColor: colors.primary, borderColor: colors.surface },
 }));

@@ -58,7 +58,7 @@ export function HotspotList({ index, position, hasDistances, search, header, onS
   return (
     <FlatList
       ref={listRef}
-      testID="coverage-hotspot-list"
+
       data={rows}
       keyExtractor={(item) => item.accessPoint.id}
       renderItem={renderRow}

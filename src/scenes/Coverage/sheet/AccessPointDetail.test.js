@@ -1,7 +1,6 @@
-import { act, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { screen } from "@testing-library/react-native";
 
-import { findField, openTab, pressButton } from "../../../../tests/support/actions";
+import { findField, openTab, pressBackKey, pressButton } from "../../../../tests/support/actions";
 import {
   buildFeedFault,
   findRowNames,
@@ -71,7 +70,7 @@ describeOnPlatform("android", () => {
     await openCoverage();
     await pressButton("Mill Bridge, Medium coverage");
 
-    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+    await pressBackKey();
 
     expect(screen.queryByTestId("coverage-sheet")).not.toBeOnTheScreen();
     expect(screen.getByRole("tab", { name: "Coverage" })).toBeSelected();

@@ -1,9 +1,9 @@
-import { Fragment, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "~/components/Button";
-import { Divider } from "~/components/Divider";
+import { DividedList } from "~/components/DividedList";
 import { Icon } from "~/components/Icon";
 import { Text } from "~/components/Text";
 import { formatDuration } from "~/i18n/formatTime";
@@ -78,12 +78,11 @@ export function RouteDetail({ selection }) {
         <RouteSummary duration={duration} distance={distance} />
       </SheetHeader>
       <View style={styles.steps}>
-        {(isExpanded ? steps : steps.slice(0, COLLAPSED_STEP_COUNT)).map((step, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider inset={0} />}
-            <StepRow step={step} destinationName={name} />
-          </Fragment>
-        ))}
+        <DividedList inset={0}>
+          {(isExpanded ? steps : steps.slice(0, COLLAPSED_STEP_COUNT)).map((step, index) => (
+            <StepRow key={index} step={step} destinationName={name} />
+          ))}
+        </DividedList>
       </View>
       <View style={styles.footer}>
         <Text variant="caption" color="onSurfaceVariant" style={styles.flexibleText}>

@@ -12,7 +12,7 @@ it.each([
   [{ maneuver: "slight_right", wayKind: "steps" }, "Bear right and take the steps"],
   [{ maneuver: "straight", wayKind: "crossing" }, "Continue and cross the street"],
   [{ maneuver: "arrive" }, "Arrive at Central Library"],
-])("words %j as %j", (fields, expectedInstruction) => {
+])("formats %j as %j", (fields, expectedInstruction) => {
   expect(describeStep({ ...STEP, ...fields }, "Central Library").instruction).toBe(
     expectedInstruction,
   );

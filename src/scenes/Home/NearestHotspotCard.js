@@ -16,7 +16,7 @@ export function NearestHotspotCard() {
 
   const { accessPoint, distanceMeters } = nearest;
   return (
-    <ListCard testID="home-nearest-hotspot">
+    <ListCard>
       <ListRow
         leading={<IconBadge icon="walk" />}
         title={accessPoint.name}
