@@ -80,7 +80,7 @@ paths:
   /credential-requests:
     post:
       operationId: requestCredentials
-      description: "Errors: 429 `rate_limited` after three requests per `customerRef` in 24 hours."
+      description: "Errors: 429 `credential_request_limit` after three requests per `customerRef` in 24 hours."
       security: []
       requestBody:
         required: true

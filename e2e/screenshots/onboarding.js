@@ -1,3 +1,7 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+
+import appConfig from "../../app.config";
 import { defineScreenshots } from "../support/defineScreenshots";
 
 async function openSignIn(app, options) {
@@ -74,6 +78,16 @@ defineScreenshots("onboarding", {
   async "request-offline"(app) {
     await submitCredentialRequest(app, { deviceState: { isAirplaneMode: true } });
     await app.waitForText("No connection");
+  },
+  // The splash screen is native, so this draws it from its configuration.
+  async splash({ page }) {
+    const [, splash] = appConfig.plugins.find(([name]) => name === "expo-splash-screen");
+    const image = await readFile(path.join(__dirname, "../..", splash.image), "base64");
+    await page.setContent(`<style>
+      html { height: 100%; background: ${splash.backgroundColor}
+        url(data:image/png;base64,${image}) center / ${splash.imageWidth}px no-repeat }
+      @media (prefers-color-scheme: dark) { html { background-color: ${splash.dark.backgroundColor} } }
+    </style>`);
   },
   async "crash-fallback"(app) {
     await app.launchSignedIn({

@@ -47,23 +47,29 @@ export function ConfirmationDialog({
         style={styles.overlay}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView testID="common-dialog" contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={styles.content}>
           <Text variant="header" weight="bold" accessibilityRole="header">
             {title}
           </Text>
           <Text color="onSurfaceVariant">{message}</Text>
           {children}
-          <View style={styles.actions}>
-            <Button variant="text" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
-            <Button
-              variant="text"
-              color="error"
-              label={confirmLabel}
-              onPress={onConfirm}
-              style={styles.confirmButton}
-            />
-          </View>
         </ScrollView>
+        <View testID="common-dialog-actions" style={styles.actions}>
+          <Button
+            variant="text"
+            isCompact
+            label={cancelLabel ?? t("common.cancel")}
+            onPress={onCancel}
+          />
+          <Button
+            variant="text"
+            isCompact
+            color="error"
+            label={confirmLabel}
+            onPress={onConfirm}
+            style={styles.confirmButton}
+          />
+        </View>
       </Modal>
     </Portal>
   );
@@ -78,13 +84,14 @@ const useStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     borderRadius: RADII.sheet,
   },
-  content: { gap: 10, padding: 24, paddingBottom: 20 },
+  content: { gap: 10, padding: 24, paddingBottom: 8 },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
     gap: 8,
-    marginTop: 10,
+    padding: 20,
+    paddingTop: 10,
   },
   confirmButton: { backgroundColor: colors.errorContainer },
 }));

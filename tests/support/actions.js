@@ -18,8 +18,8 @@ export const openTab = (name) => pressControl("tab", name);
 export const pressBackKey = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
 export async function pressDialogButton(name) {
-  const dialog = await screen.findByTestId("common-dialog");
-  await pressElement(within(dialog).getByRole("button", { name }));
+  const actions = await screen.findByTestId("common-dialog-actions");
+  await pressElement(within(actions).getByRole("button", { name }));
 }
 
 /** Waits for the text input with this accessibility label. */

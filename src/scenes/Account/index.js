@@ -11,6 +11,7 @@ import { Text } from "~/components/Text";
 import { useAccountQuery } from "~/hooks/queries";
 import { useServices } from "~/hooks/runtime";
 import { useUsername } from "~/hooks/storeState";
+import { defineStyles } from "~/theme";
 
 import { DeviceSection } from "./DeviceSection";
 import { SignOutRow } from "./SignOutRow";
@@ -23,6 +24,7 @@ const ACCOUNT_LINKS = [
 
 export function AccountScene({ navigation }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { appVersion } = useServices().deviceInfo;
   const username = useUsername();
   const account = useAccountQuery().data;
@@ -32,7 +34,7 @@ export function AccountScene({ navigation }) {
       <ListCard>
         <ListRow
           accessible
-          leading={<IconBadge icon="account" size={52} />}
+          leading={<IconBadge icon="account" size={44} />}
           title={username}
           subtitle={account?.email}
         />
@@ -53,9 +55,13 @@ export function AccountScene({ navigation }) {
       <ListCard>
         <SignOutRow />
       </ListCard>
-      <Text variant="caption" color="onSurfaceVariant" align="center">
+      <Text variant="caption" color="onSurfaceVariant" align="center" style={styles.version}>
         {t("account.version", { version: appVersion })}
       </Text>
     </Screen>
   );
 }
+
+const useStyles = defineStyles(() => ({
+  version: { marginTop: -6 },
+}));

@@ -45,7 +45,7 @@ export function ChangePasswordScene({ navigation }) {
         form={form}
         name="currentPassword"
         label={t("currentPassword")}
-        disabled={isLocked}
+        readOnly={isLocked}
         nextFieldName="newPassword"
       />
       <PasswordField
@@ -53,7 +53,7 @@ export function ChangePasswordScene({ navigation }) {
         form={form}
         name="newPassword"
         label={t("newPassword")}
-        disabled={isLocked}
+        readOnly={isLocked}
         validate={validateNewPassword}
         nextFieldName="confirmation"
       />
@@ -63,7 +63,7 @@ export function ChangePasswordScene({ navigation }) {
         form={form}
         name="confirmation"
         label={t("confirmation")}
-        disabled={isLocked}
+        readOnly={isLocked}
         validate={validatePasswordConfirmation}
         returnKeyType="go"
         onSubmitEditing={submitForm}
