@@ -6,8 +6,9 @@ import path from "node:path";
 import { createTemporaryDirectory, runExpo } from "./runExpo.mjs";
 
 const HERMES_MAGIC_NUMBER = "c61fbc03c103191f";
-// Source map paths are relative to the repository root.
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests|e2e|bench|server)\/|^\/src\/.*\.test\.js$/;
+// Source map paths are relative to the repository root. Of server/, only the input rules are shared.
+const DEVELOPMENT_SOURCE_PATTERN =
+  /^\/(dev|tests|e2e|bench|server(?!\/src\/inputRules\/))\/|^\/src\/.*\.test\.js$/;
 
 const outputDirectory = createTemporaryDirectory();
 const readOutputFile = (filePath) => readFileSync(path.join(outputDirectory, filePath));

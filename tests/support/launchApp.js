@@ -1,3 +1,5 @@
+import { setMaxListeners } from "node:events";
+
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
@@ -13,6 +15,7 @@ import { createDevServerClient } from "./devServerClient";
 let requestAbortController;
 beforeEach(() => {
   requestAbortController = new AbortController();
+  setMaxListeners(Infinity, requestAbortController.signal);
 });
 afterEach(() => requestAbortController.abort());
 
