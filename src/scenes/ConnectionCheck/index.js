@@ -21,15 +21,17 @@ export function ConnectionCheckScene({ navigation }) {
   const { checks, nearestAccessPointId, rerunChecks } = useConnectionCheck();
   const remedies = useRemedies(nearestAccessPointId);
 
-  const failedChecks = checks.filter((check) => check.status === "failed");
-  const otherChecks = checks.filter((check) => check.status !== "failed");
+  const orderedChecks = [
+    ...checks.filter((check) => check.status === "failed"),
+    ...checks.filter((check) => check.status !== "failed"),
+  ];
 
   function sendToSupport() {
     const { appVersion, modelName, platform, osVersion } = deviceInfo;
     const system = [modelName, t(`platforms.${platform}`), osVersion].filter(Boolean).join(" ");
     const lines = [
       t("reportHeading", { appVersion, system }),
-      ...checks.map((check) => t("reportLine", check)),
+      ...orderedChecks.map((check) => t("reportLine", check)),
     ];
     navigation.navigate("Contact", { topic: "problem", body: lines.join("\n") });
   }
@@ -53,7 +55,7 @@ export function ConnectionCheckScene({ navigation }) {
     >
       <CheckSummary checks={checks} />
       <ListCard>
-        {[...failedChecks, ...otherChecks].map((check) => (
+        {orderedChecks.map((check) => (
           <CheckRow key={check.name} check={check} onRemedy={remedies[check.remedy]} />
         ))}
       </ListCard>

@@ -46,7 +46,7 @@ export function ContactScene({ navigation, route }) {
         autoCapitalize="sentences"
         autoCorrect
         multiline
-        contentStyle={styles.message}
+        contentStyle={[styles.message, route.params?.body && styles.prefilledMessage]}
       />
       <TextField
         form={form}
@@ -65,4 +65,5 @@ export function ContactScene({ navigation, route }) {
 
 const useStyles = defineStyles(() => ({
   message: { minHeight: 132, maxHeight: 240 },
+  prefilledMessage: { minHeight: 240 },
 }));
