@@ -54,6 +54,7 @@ test("a new customer gets credentials, sets up Wi-Fi and sees the connection", a
     await expect(phone.getByText("Connected to the network")).toBeVisible();
     await expect(page.getByLabel("Posted notification")).toHaveText("Veranda WiFi");
     await expect(phone.getByText("Updated just now")).toBeVisible();
+    await expect(phone.getByText("30% used")).toBeVisible();
   });
 
   await test.step("reload and land on Home", async () => {

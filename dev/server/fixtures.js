@@ -30,6 +30,7 @@ export const NEW_CUSTOMER = {
   customerId: "C-204815",
   email: "new.customer@example.com",
   hasAccount: false,
+  mobileUsage: { usedBytes: 3 * GIBIBYTE, allowanceBytes: 10 * GIBIBYTE },
 };
 
 /** Creates the fixture customers at the first start, and updates their usage at every start. */
