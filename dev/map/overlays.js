@@ -38,7 +38,7 @@ export function SurfacePolyline({ positions, color, width, testID }) {
 export function UserLocationDot({ position }) {
   const { x, y } = useContext(ProjectionContext)(position);
   return (
-    <SvgLayer testID="coverage-map-user-position">
+    <SvgLayer>
       <Circle cx={x} cy={y} r={24} fill="#228be6" opacity={0.2} />
       <Circle cx={x} cy={y} r={8.5} fill="#228be6" stroke="#ffffff" strokeWidth={3} />
     </SvgLayer>

@@ -19,7 +19,8 @@ export function createControlRouter(context) {
   });
 
   router.post("/network-authentications", async (request, response) => {
-    response.json({ isAccepted: await radiusClient.authenticateDevice(request.body) });
+    await radiusClient.authenticateDevice(request.body);
+    response.status(204).end();
   });
 
   router.post("/session-revocations", (request, response) => {

@@ -10,11 +10,9 @@ export function createRadiusClient({ publicUrl, radiusApiSecret }) {
     });
     const text = await response.text();
     if (!response.ok && response.status !== 401) throw new Error(`POST ${path} failed: ${text}`);
-    return response.ok;
   }
 
   return {
-    /** @returns {Promise<boolean>} whether the network accepts the device */
     authenticateDevice: ({ username, password, macAddress }) =>
       postJson("/radius/authenticate", { username, password, callingStationId: macAddress }),
 

@@ -4,8 +4,6 @@ import { isLockError } from "../database/groupCommit.js";
 import { HttpError } from "./HttpError.js";
 
 const CODES_BY_STATUS = {
-  401: "unauthenticated",
-  403: "forbidden",
   404: "not_found",
   405: "method_not_allowed",
   413: "payload_too_large",

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from "vitest";
 import { buildContactMessage } from "../support/factories.js";
+import { postLogin } from "../support/requests.js";
 import { startServerProcess, startServerWithAccount } from "./serverProcess.js";
 import { startSmtpOutage } from "./smtpOutage.js";
 
@@ -38,7 +39,7 @@ describe("mail queued during an SMTP outage", () => {
     const { client } = await startServerProcess(server.environment);
 
     const [, password] = /^Password: (.+)$/m.exec((await waitForMail(email)).text);
-    const response = await client.post("/auth/login").send({ username, password });
+    const response = await postLogin({ client }, { username, password });
     expect(response.status).toBe(200);
   });
 });

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { beforeEach, describe, expect, it } from "vitest";
 import { writeTestCertificates } from "../support/certificates.js";
 import { suspendCustomer } from "../support/factories.js";
+import { postPasswordChange } from "../support/requests.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 import { startNetwork } from "./freeRadius.js";
 import { sendPackets } from "./radclient.js";
@@ -58,8 +59,7 @@ describe("FreeRADIUS", () => {
   let settings;
 
   function changePassword(newPassword) {
-    const request = { currentPassword: settings.password, newPassword };
-    return customer.client.post("/account/password").send(request).expect(200);
+    return postPasswordChange(customer, { newPassword }).expect(200);
   }
 
   beforeEach(async () => {

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { beforeEach, describe, expect, it } from "vitest";
 import { startServerProcess, startServerWithAccount } from "../durability/serverProcess.js";
+import { postLogin } from "../support/requests.js";
 import { startFreeRadius, startNetwork } from "./freeRadius.js";
 import { buildAccountingPacket, sendPackets } from "./radclient.js";
 import { authenticateSupplicant, loadAndroidSettings } from "./supplicant.js";
@@ -25,8 +26,7 @@ describe("with the server down", () => {
       RADIUS_API_URL: server.baseUrl,
       RADIUS_API_SECRET: environment.RADIUS_API_SECRET,
     });
-    const { username, password } = account;
-    const { body: session } = await client.post("/auth/login").send({ username, password });
+    const { body: session } = await postLogin({ client }, account);
     settings = await loadAndroidSettings({
       account,
       client: client.auth(session.token, { type: "bearer" }),

@@ -3,12 +3,12 @@ import { parse as parsePlist } from "plist";
 import { writeInputFile } from "../admin/fixtures.js";
 import { runCommand } from "../admin/runCommand.js";
 import { encodeHex } from "../support/factories.js";
+import { postWifiProfile } from "../support/requests.js";
 
 const EAP_METHODS_BY_TYPE = { 21: "TTLS" };
 
-async function requestProfile({ client, account }, platform) {
-  const request = { platform, password: account.password };
-  return (await client.post("/wifi-profiles").send(request).expect(201)).body;
+async function requestProfile(user, platform) {
+  return (await postWifiProfile(user, { platform }).expect(201)).body;
 }
 
 /** Returns supplicant settings taken only from the .mobileconfig that the server serves. */

@@ -21,10 +21,7 @@ const ALGORITHMS = {
 };
 
 /** Writes a new CA (ca.pem) and a certificate that it issued (server.pem, server.key). */
-export async function writeTestCertificates(
-  directory,
-  { serverName = TEST_SERVER_NAME, keyType = "ec" } = {},
-) {
+export async function writeTestCertificates(directory, { keyType = "ec" } = {}) {
   const algorithm = ALGORITHMS[keyType];
   const caKeys = await subtle.generateKey(algorithm, true, ["sign", "verify"]);
   const serverKeys = await subtle.generateKey(algorithm, true, ["sign", "verify"]);
@@ -47,10 +44,10 @@ export async function writeTestCertificates(
   });
   const serverCertificate = await x509.X509CertificateGenerator.create({
     ...issuance,
-    subject: `CN=${serverName}`,
+    subject: `CN=${TEST_SERVER_NAME}`,
     publicKey: serverKeys.publicKey,
     extensions: [
-      new x509.SubjectAlternativeNameExtension([{ type: "dns", value: serverName }]),
+      new x509.SubjectAlternativeNameExtension([{ type: "dns", value: TEST_SERVER_NAME }]),
       new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
     ],
   });
