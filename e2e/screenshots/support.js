@@ -79,6 +79,19 @@ defineScreenshots("contact", {
     await sendMessage(app, { isAirplaneMode: true });
     await app.waitForText("Queued");
   },
+  async "prefilled-by-connection-check"(app) {
+    await app.launchSignedIn({ deviceState: { notificationPermission: "blocked" } });
+    await app.pressButton(/^Not connected/);
+    await app.waitForText("No recent rejections");
+    await app.pressButton("Send to support");
+    await app.waitForText("Suggestion");
+  },
+  async "discard-dialog"(app) {
+    await openContact(app);
+    await app.fillField("Message", "Is there a hotspot at");
+    await app.pressButton("Back");
+    await app.waitForText("Discard this message?");
+  },
   async failed(app) {
     const messages = [
       createStoredMessage(

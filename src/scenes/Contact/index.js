@@ -64,6 +64,6 @@ export function ContactScene({ navigation, route }) {
 }
 
 const useStyles = defineStyles(() => ({
-  message: { minHeight: 132, maxHeight: 240 },
-  prefilledMessage: { minHeight: 240 },
+  message: { minHeight: 132, maxHeight: 300 },
+  prefilledMessage: { minHeight: 300 },
 }));

@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { View } from "react-native";
 
 import { createMapStandIn } from "../../../../dev/map";
-import { pressButton } from "../../../../tests/support/actions";
+import { openTab, pressButton } from "../../../../tests/support/actions";
 import { findRowNames, openCoverage } from "../../../../tests/support/coverage";
 import { advanceClock, installFakeClock } from "../../../../tests/support/fakeClock";
 
@@ -34,6 +35,28 @@ function throwMapError() {
 }
 
 afterEach(() => console.error.mockRestore?.());
+
+describe("leaving the tab", () => {
+  const HIDDEN_INCLUDED = { includeHiddenElements: true };
+
+  it("unmounts a map that is still loading", async () => {
+    await openMap({ renderMap: () => <View testID="loading-map" /> });
+    await screen.findByTestId("loading-map");
+
+    await openTab("Home");
+
+    expect(screen.queryByTestId("loading-map", HIDDEN_INCLUDED)).toBeNull();
+  });
+
+  it("keeps a map that has loaded", async () => {
+    await openMap();
+    await screen.findByLabelText(LIBRARY_PIN);
+
+    await openTab("Home");
+
+    expect(screen.queryByLabelText(LIBRARY_PIN, HIDDEN_INCLUDED)).not.toBeNull();
+  });
+});
 
 describe("the list fallback", () => {
   it("never mounts a map that has no key", async () => {
